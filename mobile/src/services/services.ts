@@ -1,0 +1,67 @@
+import type { DeviceBody, Message } from '@linnet/protocol';
+
+type Unsubscribe = () => void;
+
+/** A fact about the device that changes over time. */
+export interface Signal<Value> {
+  current(): Value;
+  subscribe(listener: (value: Value) => void): Unsubscribe;
+}
+
+/** A phone is never `hidden`; a browser tab is never in the `background`. */
+export type Visibility = 'foreground' | 'hidden' | 'background';
+
+export interface SecretStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface DeviceStore extends SecretStore {
+  getAllKeys(): Promise<readonly string[]>;
+}
+
+/** A shrunk, upright JPEG on this device. */
+export interface LocalPhoto {
+  uri: string;
+  width: number;
+  height: number;
+}
+
+export interface PhotoLibrary {
+  pick(): Promise<LocalPhoto | 'cancelled' | 'refused'>;
+  openSettings(): Promise<void>;
+}
+
+/** The outbox's own copies of photos, which outlive a restart. */
+export interface PhotoFiles {
+  keep(uid: string, photo: LocalPhoto): Promise<LocalPhoto>;
+  /** An address that an image on screen can load. */
+  viewableUri(photo: LocalPhoto): Promise<string>;
+  /** The multipart body for `POST /media`, of a kept photo or one just picked. */
+  uploadBody(photo: LocalPhoto): Promise<FormData>;
+  discard(photo: LocalPhoto): Promise<void>;
+  discardAll(uid: string): Promise<void>;
+  /** Forgets every picture that was loaded from the server. */
+  clearCache(): Promise<void>;
+}
+
+export interface PushGateway {
+  register(token: string, platform: DeviceBody['platform']): Promise<void>;
+  onReceive(handler: (message: Message) => void): Unsubscribe;
+}
+
+/** The app's outside world, handed to `<App>` by an entry point. */
+export interface Services {
+  serverUrl: string;
+  /** Resolves to a Google ID token, or null if the person cancelled. */
+  signInWithGoogle(): Promise<string | null>;
+  secrets: SecretStore;
+  store: DeviceStore;
+  hasNetwork: Signal<boolean>;
+  visibility: Signal<Visibility>;
+  photoLibrary: PhotoLibrary;
+  photoFiles: PhotoFiles;
+  createPushGateway(putDevice: (device: DeviceBody) => Promise<void>): PushGateway;
+  randomUuid(): string;
+}

@@ -1,0 +1,12 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  resolve: { alias: { '@': fileURLToPath(new URL('mobile/src', import.meta.url)) } },
+  test: {
+    include: ['{protocol,server,mobile,dev,test}/**/*.test.ts'],
+    exclude: ['**/node_modules/**', 'test/browser/**'],
+    testTimeout: 30_000,
+    hookTimeout: 60_000,
+  },
+});
