@@ -29,7 +29,9 @@ export interface LocalPhoto {
 }
 
 export interface PhotoLibrary {
+  /** Like `fromPaste`, rejects with a `Refusal` when the file is no picture. */
   pick(): Promise<LocalPhoto | 'cancelled' | 'refused'>;
+  fromPaste(image: Blob): Promise<LocalPhoto>;
   openSettings(): Promise<void>;
 }
 
@@ -40,6 +42,8 @@ export interface PhotoFiles {
   viewableUri(photo: LocalPhoto): Promise<string>;
   /** The multipart body for `POST /media`, of a kept photo or one just picked. */
   uploadBody(photo: LocalPhoto): Promise<FormData>;
+  /** Copies a message's photo from the server to this device, and gives the copy's `uri`. */
+  download(url: string, token: string): Promise<string>;
   discard(photo: LocalPhoto): Promise<void>;
   discardAll(uid: string): Promise<void>;
   /** Forgets every picture that was loaded from the server. */
@@ -51,8 +55,34 @@ export interface PushGateway {
   onReceive(handler: (message: Message) => void): Unsubscribe;
 }
 
+export interface ChatAlert {
+  chatId: string;
+  title: string;
+  body: string;
+}
+
+/** The system's notifications. When they are refused or missing, every call is harmless. */
+export interface Notifier {
+  /** Asks only if the person was never asked. */
+  askPermission(): Promise<void>;
+  /** Replaces that chat's earlier notification. */
+  show(alert: ChatAlert): Promise<void>;
+  onTap(handler: (chatId: string) => void): Unsubscribe;
+  /** Shows the unread total on the app's icon, or in the tab's title. */
+  setBadge(unread: number): Promise<void>;
+  dismissAll(): Promise<void>;
+}
+
+export interface Sharing {
+  /** Opens the share sheet, or copies the link in a browser that has none. */
+  shareLink(url: string): Promise<'shared' | 'copied'>;
+  /** Opens the share sheet on a phone; downloads the file in a browser. */
+  saveJson(fileName: string, json: string): Promise<void>;
+}
+
 /** The app's outside world, handed to `<App>` by an entry point. */
 export interface Services {
+  platform: DeviceBody['platform'] | 'web';
   serverUrl: string;
   /** Resolves to a Google ID token, or null if the person cancelled. */
   signInWithGoogle(): Promise<string | null>;
@@ -62,6 +92,8 @@ export interface Services {
   visibility: Signal<Visibility>;
   photoLibrary: PhotoLibrary;
   photoFiles: PhotoFiles;
+  notifier: Notifier;
+  sharing: Sharing;
   createPushGateway(putDevice: (device: DeviceBody) => Promise<void>): PushGateway;
   randomUuid(): string;
 }
