@@ -16,6 +16,13 @@ const light = {
   danger: '#DC2626',
   dangerText: '#DC2626',
   online: '#16A34A',
+  well: '#F1F5F9',
+  tint: '#DBEAFE',
+  pressed: 'rgba(15, 23, 42, 0.06)',
+  scrim: 'rgba(0, 0, 0, 0.5)',
+  inverse: '#1E293B',
+  onInverse: '#F8FAFC',
+  viewer: '#000000',
 };
 
 export type ColorToken = keyof typeof light;
@@ -37,6 +44,26 @@ const dark: Palette = {
   otherBubble: '#262626',
   dangerText: '#F87171',
   online: '#4ADE80',
+  well: '#2A2A2A',
+  tint: '#1B2A45',
+  pressed: 'rgba(255, 255, 255, 0.07)',
+  scrim: 'rgba(0, 0, 0, 0.65)',
+  inverse: '#E2E8F0',
+  onInverse: '#0F172A',
 };
 
-export const palettes: Record<'light' | 'dark', Palette> = { light, dark };
+export type Scheme = 'light' | 'dark';
+
+export const palettes: Record<Scheme, Palette> = { light, dark };
+
+/** Grounds for white initials, in both schemes. */
+export const avatarColors = [
+  '#2563EB',
+  '#7C3AED',
+  '#BE185D',
+  '#C2410C',
+  '#A16207',
+  '#15803D',
+  '#0F766E',
+  '#0369A1',
+];

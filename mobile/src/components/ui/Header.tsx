@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface Props {
+  title?: string;
+  /** Takes the title's place. */
+  children?: ReactNode;
+  actions?: ReactNode;
+  back?: boolean;
+}
+
+export function Header({ title, children, actions, back = true }: Props): ReactElement {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  return (
+    <View className="bg-bar" style={{ paddingTop: insets.top }}>
+      <View
+        className={`min-h-14 flex-row items-center ${back ? 'pl-1' : 'pl-4'} ${actions ? 'pr-1.5' : 'pr-4'}`}
+      >
+        {back && (
+          <IconButton
+            icon="arrow-back"
+            label="Back"
+            size={28}
+            className="mr-1"
+            onPress={() => navigation.goBack()}
+          />
+        )}
+        <View className="flex-1">
+          {children ?? (
+            <Text role="heading" size={20} weight="bold" numberOfLines={1}>
+              {title}
+            </Text>
+          )}
+        </View>
+        {actions}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Spinner } from './Spinner';
+
+export function LoadingState(): ReactElement {
+  return (
+    <View className="grow items-center justify-center p-8">
+      <Spinner size="large" />
+    </View>
+  );
+}

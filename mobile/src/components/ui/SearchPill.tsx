@@ -1,0 +1,47 @@
+import { useRef, type ReactElement } from 'react';
+import { TextInput, View } from 'react-native';
+import { useColors } from '@/theme/useTheme';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+
+interface Props {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  autoFocus?: boolean;
+  editable?: boolean;
+}
+
+export function SearchPill({ label, editable = true, ...input }: Props): ReactElement {
+  const colors = useColors();
+  const field = useRef<TextInput>(null);
+
+  const clear = (): void => {
+    input.onChangeText('');
+    field.current?.focus();
+  };
+
+  return (
+    <View className={`min-h-11 flex-row items-center pl-3 ${editable ? '' : 'opacity-50'}`}>
+      <View className="absolute inset-x-0 inset-y-0.5 rounded-full bg-well" />
+      <Icon name="search" size={20} color="muted" />
+      <TextInput
+        ref={field}
+        aria-label={label}
+        aria-disabled={!editable}
+        readOnly={!editable}
+        placeholder={label}
+        placeholderTextColor={colors.muted}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="search"
+        className="relative min-h-11 min-w-0 flex-1 px-2 py-0 font-regular text-[16px] text-ink web:outline-none"
+        {...input}
+      />
+      {input.value !== '' && (
+        <IconButton icon="close" label="Clear" size={18} color="muted" onPress={clear} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { Pressable } from 'react-native';
+
+const feedbacks = {
+  highlight:
+    'active:bg-pressed web:transition-colors web:hover:bg-pressed web:focus-visible:-outline-offset-2',
+  dim: 'active:opacity-70 web:transition-opacity web:hover:brightness-95 web:focus-visible:outline-offset-2',
+};
+
+const focusRing =
+  'web:focus-visible:outline web:focus-visible:outline-2 web:focus-visible:outline-accent-text';
+
+export interface TouchableProps extends ComponentProps<typeof Pressable> {
+  /** `highlight` suits what has no ground of its own, `dim` what is filled. */
+  feedback?: keyof typeof feedbacks;
+}
+
+/** The base of every control: it shows a press, a hovering mouse and the keyboard's focus. */
+export function Touchable({
+  feedback = 'highlight',
+  className = '',
+  ...props
+}: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      className={`web:select-none ${feedbacks[feedback]} ${focusRing} ${className}`}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,4 @@
+@config '../../tailwind.config.js';
+
+@tailwind base;
+@tailwind utilities;
