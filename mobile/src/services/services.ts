@@ -80,20 +80,28 @@ export interface Sharing {
   saveJson(fileName: string, json: string): Promise<void>;
 }
 
-/** The app's outside world, handed to `<App>` by an entry point. */
-export interface Services {
+/** What a phone and a browser each do in their own way. */
+export interface PlatformServices {
   platform: DeviceBody['platform'] | 'web';
-  serverUrl: string;
-  /** Resolves to a Google ID token, or null if the person cancelled. */
-  signInWithGoogle(): Promise<string | null>;
   secrets: SecretStore;
-  store: DeviceStore;
   hasNetwork: Signal<boolean>;
   visibility: Signal<Visibility>;
-  photoLibrary: PhotoLibrary;
   photoFiles: PhotoFiles;
   notifier: Notifier;
   sharing: Sharing;
-  createPushGateway(putDevice: (device: DeviceBody) => Promise<void>): PushGateway;
+}
+
+/** Everything that needs nothing but the device. */
+export interface DeviceServices extends PlatformServices {
+  store: DeviceStore;
+  photoLibrary: PhotoLibrary;
   randomUuid(): string;
+}
+
+/** The app's outside world, handed to `<App>` by an entry point. */
+export interface Services extends DeviceServices {
+  serverUrl: string;
+  /** Resolves to a Google ID token, or null if the person cancelled. */
+  signInWithGoogle(): Promise<string | null>;
+  createPushGateway(putDevice: (device: DeviceBody) => Promise<void>): PushGateway;
 }
