@@ -1,0 +1,10 @@
+import { tickState, type TickState } from '@linnet/protocol';
+import { useChatValue } from './useChat';
+
+export function useTickState(message: {
+  chatId: string;
+  senderId: string;
+  serverAt?: number;
+}): TickState {
+  return useChatValue(message.chatId, (chat) => tickState(message, chat?.receipts ?? []));
+}

@@ -1,0 +1,55 @@
+import { directChatId, type ChatUpdate, type MessageChange } from '@linnet/protocol';
+import { advanceRow, applyReceipts } from './chatRow';
+import type { ChatSync } from './chatSync';
+import type { Core } from './core';
+import { applyMessage, historyOf } from './history';
+
+/** Applies what the server announces to the cache, each event in its chat's turn. */
+export function followServerEvents({ uid, link, cache }: Core, sync: ChatSync): void {
+  /** A change applies only right after the one before it. Otherwise it is old, or some are missing. */
+  function onMessage({ prevAt, ...message }: MessageChange): Promise<void> {
+    const { chatId, changedAt } = message;
+    cache.updateChat(chatId, (chat) =>
+      chat.changedAt === prevAt ? advanceRow(chat, message, uid) : chat,
+    );
+    const history = cache.history(chatId);
+    const chat = cache.chat(chatId);
+    if (history?.changedAt === prevAt) {
+      cache.putHistory(chatId, { ...applyMessage(history, message), changedAt });
+    } else if (!history && chat) {
+      // What was delivered stays readable offline, even in a chat that was never opened.
+      cache.putHistory(chatId, historyOf(chat));
+    }
+    return sync.catchUp(chatId, changedAt);
+  }
+
+  async function onChat({ chatId, chat, users, changedAt }: ChatUpdate): Promise<void> {
+    if (chat) {
+      cache.putChat({ chat, users });
+      await sync.catchUp(chatId, changedAt);
+    } else if (cache.chat(chatId)) {
+      cache.dropChat(chatId);
+    }
+  }
+
+  for (const name of ['message:new', 'message:update'] as const) {
+    link.on(name, (change) => sync.inBackground(change.chatId, () => onMessage(change)));
+  }
+  link.on('chat:update', (update) => sync.inBackground(update.chatId, () => onChat(update)));
+  link.on('receipt:update', (update) =>
+    sync.inBackground(update.chatId, () =>
+      cache.updateChat(update.chatId, (chat) => applyReceipts(chat, update, uid)),
+    ),
+  );
+
+  // News of a person waits in the turn of their direct chat, whose fetches also describe them.
+  link.on('user:update', (user) =>
+    sync.inBackground(directChatId(uid, user.uid), () => cache.putUsers([user])),
+  );
+  link.on('presence', (presence) =>
+    sync.inBackground(directChatId(uid, presence.uid), () => {
+      const user = cache.user(presence.uid);
+      if (user) cache.putUsers([{ ...user, ...presence }]);
+    }),
+  );
+}
