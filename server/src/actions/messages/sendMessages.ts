@@ -1,0 +1,83 @@
+import {
+  quoteOf,
+  Refusal,
+  type Message,
+  type Quote,
+  type SendPayload,
+  type Sent,
+} from '@linnet/protocol';
+import sql from 'sql-template-tag';
+import type { Transaction } from '../../db/transaction';
+import { metrics } from '../../metrics';
+import { keepRefusal } from '../chats/chatQueue';
+import { announceChat } from '../chats/chatRecords';
+import { lockChats, requireMember, requireWritable, type LockMode } from '../chats/guard';
+import { closeUnusedChats, hasNoHistory, openDirectChats } from '../chats/openDirectChats';
+import { claimPhoto } from '../media/claimPhoto';
+import { stampMessage, storeMessages, type Draft } from './history';
+import { loadMessages } from './messageRecords';
+
+export interface Send extends SendPayload {
+  uid: string;
+}
+
+/** Text sent to existing chats takes two round trips to the database, however many messages. */
+export async function sendMessages(
+  tx: Transaction,
+  sends: Send[],
+  mode: LockMode,
+): Promise<(Sent | Refusal)[]> {
+  if (mode === 'wait') await openDirectChats(tx, sends);
+
+  const namedIds = sends.flatMap(({ id, replyToId }) => (replyToId ? [id, replyToId] : id));
+  const [chats, named] = await Promise.all([
+    lockChats(
+      tx,
+      sends.map(({ chatId }) => chatId),
+      mode,
+    ),
+    loadMessages(tx, sql`id = any(${namedIds})`),
+  ]);
+  const known = new Map(named.map((message) => [message.id, message]));
+  const accepted: Message[] = [];
+
+  async function accept({ uid, ...payload }: Send): Promise<Sent> {
+    const { id, chatId, replyToId, photoUrl } = payload;
+    const earlier = known.get(id);
+    if (earlier?.senderId === uid && earlier.chatId === chatId)
+      return { serverAt: earlier.serverAt };
+
+    const chat = requireMember(chats.get(chatId), uid);
+    requireWritable(chat);
+    if (earlier) throw new Refusal('conflict', 'That message id is already in use');
+
+    const draft: Draft = { ...payload, senderId: uid, kind: 'text' };
+    if (replyToId) draft.replyTo = quoteFrom(chatId, known.get(replyToId));
+    // Last of the checks, since nothing may be refused once it has written.
+    if (photoUrl)
+      Object.assign(draft, await claimPhoto(tx, photoUrl, { use: 'message', uid, chatId }));
+
+    if (hasNoHistory(chat)) await announceChat(tx, chatId, chat.memberIds);
+    const message = stampMessage(tx, chat, draft);
+    known.set(id, message);
+    accepted.push(message);
+    return { serverAt: message.serverAt };
+  }
+
+  const answers: (Sent | Refusal)[] = [];
+  for (const send of sends) answers.push(await accept(send).catch(keepRefusal));
+
+  if (accepted.length > 0) {
+    storeMessages(tx, accepted);
+    metrics.batchSize.observe(accepted.length);
+  }
+  closeUnusedChats(tx, [...chats.values()]);
+  return answers;
+}
+
+function quoteFrom(chatId: string, original: Message | undefined): Quote {
+  if (original?.chatId !== chatId || original.kind !== 'text') {
+    throw new Refusal('bad_input', "The message you replied to isn't in this chat");
+  }
+  return quoteOf(original);
+}

@@ -1,0 +1,94 @@
+import type { Server as HttpServer } from 'node:http';
+import { limits } from '@linnet/protocol';
+import { Server } from 'socket.io';
+import type { Notice } from '../actions/notices';
+import { HEARTBEAT_INTERVAL } from '../actions/presence/processes';
+import type { Context } from '../context';
+import { Listener } from '../db/listener';
+import { metrics } from '../metrics';
+import type { Spend } from '../middleware/rateLimits';
+import { repeat } from '../process/repeat';
+import { logUnexpected, toRefusal, unavailable } from '../refusals';
+import { deliver } from './deliver';
+import { createDispatcher } from './dispatcher';
+import { Doorman } from './doorman';
+import { controlFlow } from './flowControl';
+import { Presence } from './presence';
+import { isHere } from './rooms';
+import type { SocketServer } from './types';
+
+interface Realtime {
+  attach(http: HttpServer): void;
+  close(): Promise<void>;
+}
+
+export async function openRealtime(
+  context: Context,
+  databaseUrl: string,
+  spend: Spend,
+): Promise<Realtime> {
+  const io: SocketServer = new Server({
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: limits.payloadBytes,
+    connectTimeout: 20_000,
+    // Together, how long either side takes to notice a dead link.
+    pingInterval: 7000,
+    pingTimeout: 6000,
+  });
+  const doorman = new Doorman(io, context, spend);
+  const dispatcher = createDispatcher(context, spend);
+  const presence = new Presence(context);
+
+  // Devices reconnect by themselves, and catch up by each chat's clock.
+  const dropEveryone = (): void => io.sockets.sockets.forEach((socket) => socket.conn.close());
+
+  const listener = new Listener<Notice>(databaseUrl, context.log, {
+    hear(notice) {
+      if (notice.kind === 'signOut') doorman.turnAway(notice.sessionId);
+      deliver(io, notice);
+    },
+    deafened: dropEveryone,
+  });
+
+  io.use((socket, next) => {
+    doorman
+      .admit(socket.handshake.auth.token)
+      .then((session) => {
+        if (!listener.isListening) throw unavailable();
+        socket.data = session;
+        next();
+      })
+      .catch((error: unknown) => {
+        const { message, body } = toRefusal(error, context.log);
+        next(Object.assign(new Error(message), { data: body }));
+      });
+  });
+
+  io.on('connection', (socket) => {
+    const { uid } = socket.data;
+    void socket.join(uid);
+    dispatcher.attend(socket);
+    presence.set(uid, true);
+    metrics.connections.inc();
+    socket.on('disconnect', () => {
+      presence.set(uid, isHere(io, uid));
+      metrics.connections.dec();
+    });
+  });
+
+  await listener.open();
+  const stopHeartbeat = await repeat(HEARTBEAT_INTERVAL, context.log, () => presence.beat());
+
+  return {
+    attach: (http) => io.attach(http).engine.on('connection', controlFlow),
+
+    async close() {
+      await dispatcher.drain();
+      await listener.close();
+      dropEveryone();
+      await stopHeartbeat();
+      await presence.close().catch((error: unknown) => logUnexpected(error, context.log));
+    },
+  };
+}
