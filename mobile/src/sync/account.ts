@@ -79,7 +79,7 @@ export async function openAccount(core: Core, lastKnownMe: Me): Promise<Account>
       stopFollowingMe();
       storage.close();
       connection.close();
-      queryClient.clear();
+      cache.close();
       events.emit('closed', undefined);
     },
   };

@@ -21,6 +21,12 @@ function peopleIn({ senderId, replyTo, event, reactions = {} }: Message): string
   return compact([senderId, replyTo?.senderId, ...(event?.uids ?? []), ...Object.keys(reactions)]);
 }
 
+function peopleInRow({ id, type, memberIds, lastMessage }: Chat): string[] {
+  // A direct chat's id names the other person even after they are deleted.
+  const members = type === 'direct' ? id.split('_') : Object.keys(memberIds);
+  return [...members, ...(lastMessage ? peopleIn(lastMessage) : [])];
+}
+
 /** Cuts a long preview short. Such a row's clock is set to 0, so that any fetched copy wins. */
 function abridge(chat: Chat): Chat {
   if (!chat.lastMessage || chat.lastMessage.text.length <= LONG_TEXT) return chat;
@@ -43,10 +49,7 @@ export function boundCache({ chats, users, histories }: Cached): Cached {
     return true;
   }
 
-  kept.chats = chats?.map(abridge).filter((chat) => {
-    const inPreview = chat.lastMessage ? peopleIn(chat.lastMessage) : [];
-    return reserve([chat], [...Object.keys(chat.memberIds), ...inPreview], ROW_BYTES);
-  });
+  kept.chats = chats?.map(abridge).filter((chat) => reserve([chat], peopleInRow(chat), ROW_BYTES));
 
   const recent = compact(
     (kept.chats ?? []).map(({ id }) => histories[id] && { id, ...histories[id] }),

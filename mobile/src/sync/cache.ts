@@ -40,6 +40,8 @@ export interface Cache extends Pick<Emitter<CacheEvents>, 'on'> {
   /** For search results, which say nothing about presence. */
   meetUsers(users: User[]): void;
   putHistory(chatId: string, history: History): void;
+  /** Empties it for good: a reply that is still in flight brings nothing back. */
+  close(): void;
 }
 
 const NOTHING: Cached = { users: {}, histories: {} };
@@ -50,6 +52,7 @@ function newestFirst(one: Chat, other: Chat): number {
 
 export function createCache(queryClient: QueryClient, uid: string): Cache {
   const events = createEmitter<CacheEvents>();
+  let isOpen = true;
   queryClient.setQueryDefaults([CACHE_KEY], { gcTime: Infinity, structuralSharing: false });
 
   const read = (): Cached => queryClient.getQueryData([CACHE_KEY]) ?? NOTHING;
@@ -57,6 +60,7 @@ export function createCache(queryClient: QueryClient, uid: string): Cache {
   const chat = (chatId: string): Chat | undefined => rows().find(({ id }) => id === chatId);
 
   function write(change: Partial<Cached>): void {
+    if (!isOpen) return;
     queryClient.setQueryData([CACHE_KEY], { ...read(), ...change });
     events.emit('change', undefined);
   }
@@ -118,6 +122,10 @@ export function createCache(queryClient: QueryClient, uid: string): Cache {
     putHistory(chatId, history) {
       write({ histories: { ...read().histories, [chatId]: history } });
       events.emit('history', history);
+    },
+    close() {
+      isOpen = false;
+      queryClient.clear();
     },
   };
 }

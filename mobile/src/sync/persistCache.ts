@@ -2,6 +2,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
+  type Persister,
 } from '@tanstack/query-persist-client-core';
 import { noop, throttle } from 'es-toolkit';
 import { boundCache } from './boundCache';
@@ -13,13 +14,13 @@ const SAVE_INTERVAL = 1000;
 /** Restores the cache, then keeps the stored copy fresh. */
 export async function persistCache(core: Core): Promise<void> {
   const { queryClient, cache, storage, services, events } = core;
-  // The persister's own throttle cannot be flushed, and timers stop in the background.
-  const persister = createAsyncStoragePersister({ storage, key: CACHE_KEY, throttleTime: 0 });
+  // One per use: a persister's own throttle cannot be flushed, and stalls if the clock is set back.
+  const persister = (): Persister => createAsyncStoragePersister({ storage, key: CACHE_KEY });
 
   // A cache that cannot be read is removed by the persister, and fetched again on connect.
   await persistQueryClientRestore({
     queryClient,
-    persister,
+    persister: persister(),
     maxAge: Infinity,
     hydrateOptions: { defaultOptions: { deserializeData: (data) => cachedSchema.parse(data) } },
   }).catch(noop);
@@ -27,7 +28,7 @@ export async function persistCache(core: Core): Promise<void> {
   function saveNow(): void {
     void persistQueryClientSave({
       queryClient,
-      persister,
+      persister: persister(),
       dehydrateOptions: {
         shouldDehydrateQuery: ({ queryKey }) => queryKey[0] === CACHE_KEY,
         shouldDehydrateMutation: () => false,

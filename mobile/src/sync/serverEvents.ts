@@ -9,16 +9,12 @@ export function followServerEvents({ uid, link, cache }: Core, sync: ChatSync): 
   /** A change applies only right after the one before it. Otherwise it is old, or some are missing. */
   function onMessage({ prevAt, ...message }: MessageChange): Promise<void> {
     const { chatId, changedAt } = message;
-    cache.updateChat(chatId, (chat) =>
-      chat.changedAt === prevAt ? advanceRow(chat, message, uid) : chat,
-    );
-    const history = cache.history(chatId);
     const chat = cache.chat(chatId);
+    // What is delivered stays readable offline, even in a chat that was never opened.
+    const history = cache.history(chatId) ?? (chat && historyOf(chat));
+    if (chat?.changedAt === prevAt) cache.updateChat(chatId, () => advanceRow(chat, message, uid));
     if (history?.changedAt === prevAt) {
       cache.putHistory(chatId, { ...applyMessage(history, message), changedAt });
-    } else if (!history && chat) {
-      // What was delivered stays readable offline, even in a chat that was never opened.
-      cache.putHistory(chatId, historyOf(chat));
     }
     return sync.catchUp(chatId, changedAt);
   }
