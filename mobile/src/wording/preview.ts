@@ -2,6 +2,8 @@ import { limits, type Chat, type Message, type Quote } from '@linnet/protocol';
 import { shortName, type Cast } from './names';
 import { systemMessageText } from './systemMessage';
 
+export const UNSENT = 'Message unsent';
+
 /** The start of a text, without its line breaks. */
 export function oneLine(text: string): string {
   return Array.from(text.replace(/\s+/g, ' ')).slice(0, limits.quoteText).join('').trim();
@@ -12,7 +14,7 @@ export function contentPreview({
   hasPhoto,
   unsent,
 }: Pick<Quote, 'text' | 'hasPhoto' | 'unsent'>): string {
-  if (unsent) return 'Message unsent';
+  if (unsent) return UNSENT;
   return hasPhoto && text === '' ? 'Photo' : oneLine(text);
 }
 

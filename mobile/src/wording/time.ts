@@ -15,7 +15,7 @@ function formatter(parts: Intl.DateTimeFormatOptions): (at: number) => string {
 export const clockTime = formatter({ hour: 'numeric', minute: '2-digit' });
 const shortWeekday = formatter({ weekday: 'short' });
 const longWeekday = formatter({ weekday: 'long' });
-const dayOfYear = formatter({ month: 'short', day: 'numeric' });
+export const dayOfYear = formatter({ month: 'short', day: 'numeric' });
 const fullDate = formatter({ year: 'numeric', month: 'short', day: 'numeric' });
 
 /** A time ahead of `now` comes from a device whose clock is slow, and counts as today. */

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
+import { OfflineStrip } from './OfflineStrip';
 import { Text } from './Text';
 
 interface Props {
@@ -39,6 +40,7 @@ export function Header({ title, children, actions, back = true }: Props): ReactE
         </View>
         {actions}
       </View>
+      <OfflineStrip />
     </View>
   );
 }
