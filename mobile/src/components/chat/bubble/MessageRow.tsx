@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { Platform, View } from 'react-native';
+import { Avatar } from '@/components/avatars/Avatar';
+import { IconButton } from '@/components/ui/IconButton';
+import { useAccount } from '@/hooks/useAccount';
+import { useUser } from '@/hooks/useUser';
+import { useControls } from '../controls';
+import type { ShownMessage } from '../shownMessage';
+import { usePeerId } from '../usePeer';
+import { Bubble } from './Bubble';
+import { FailedNotice } from './FailedNotice';
+import { MessageGestures } from './MessageGestures';
+import { ReactionPills } from './ReactionPills';
+import { Spotlight } from './Spotlight';
+
+interface Props {
+  message: ShownMessage;
+  startsRun: boolean;
+  endsRun: boolean;
+  /** Whether a jump has just landed here. */
+  sought: boolean;
+}
+
+export function MessageRow({ message, startsRun, endsRun, sought }: Props): ReactElement {
+  const controls = useControls();
+  const own = useAccount().uid === message.senderId;
+  const besideAvatar = usePeerId(message.chatId) === null && !own;
+
+  return (
+    <MessageGestures message={message}>
+      {sought && <Spotlight />}
+      <View
+        className={`group pr-3 pt-px ${endsRun ? 'pb-2.5' : 'pb-px'} ${besideAvatar ? 'pl-12' : 'pl-3'} ${own ? 'items-end' : 'items-start'}`}
+      >
+        {besideAvatar && startsRun && <SenderAvatar uid={message.senderId} />}
+        <View className="max-w-[85%] justify-center">
+          <Bubble message={message} own={own} />
+          {/* A mouse and a keyboard have no long-press, nor has a screen reader in a browser. */}
+          {Platform.OS === 'web' && !message.unsent && (
+            <IconButton
+              icon="more-horiz"
+              label="Options"
+              color="muted"
+              size={20}
+              onPress={() => controls.open('options', message)}
+              className={`absolute opacity-0 focus-visible:opacity-100 group-hover:opacity-100 ${own ? 'right-full' : 'left-full'}`}
+            />
+          )}
+        </View>
+        {message.reactions && <ReactionPills message={message} />}
+        {message.waiting?.state === 'failed' && <FailedNotice item={message.waiting} />}
+      </View>
+    </MessageGestures>
+  );
+}
+
+function SenderAvatar({ uid }: { uid: string }): ReactElement {
+  return (
+    <View className="absolute left-3 top-px">
+      <Avatar user={useUser(uid)} size={30} />
+    </View>
+  );
+}

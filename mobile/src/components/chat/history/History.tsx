@@ -1,0 +1,32 @@
+import { useMemo, type ReactElement } from 'react';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { useAccount } from '@/hooks/useAccount';
+import { useConversation } from '@/hooks/useConversation';
+import { useControls } from '../controls';
+import { showWaiting } from '../shownMessage';
+import { usePeerId } from '../usePeer';
+import { MessageList } from './MessageList';
+import { buildRows } from './rows';
+
+/** `at` is the `serverAt` of the message to open at. */
+export function History({ at }: { at: number | undefined }): ReactElement {
+  const { chatId } = useControls();
+  const { uid: myUid } = useAccount();
+  const inGroup = usePeerId(chatId) === null;
+  const conversation = useConversation(chatId, at);
+  const { messages, pending, hasOlder, unreadAfter, status } = conversation;
+
+  const rows = useMemo(() => {
+    const waiting = pending.map((item) => showWaiting(item, myUid));
+    return buildRows([...messages, ...waiting], { myUid, inGroup, hasOlder, unreadAfter });
+  }, [messages, pending, myUid, inGroup, hasOlder, unreadAfter]);
+
+  if (status === 'loading') return <LoadingState />;
+  if (rows.length > 0) return <MessageList conversation={conversation} rows={rows} at={at} />;
+  if (status === 'error') {
+    return <ErrorState error={conversation.error} onRetry={conversation.retry} />;
+  }
+  return <EmptyState icon="chat-bubble-outline" title="No messages yet" />;
+}
