@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { pick } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ChatAvatar } from '@/components/avatars/ChatAvatar';
+import { PhotoField } from '@/components/forms/PhotoField';
+import { RenameGroupSheet } from '@/components/sheets/RenameGroupSheet';
+import { Text } from '@/components/ui/Text';
+import { useAccount } from '@/hooks/useAccount';
+import { useChatValue } from '@/hooks/useChat';
+import { useSheet } from '@/hooks/useSheet';
+import { ActionDisc } from '@/components/ui/ActionDisc';
+import { ChatActions } from './ChatActions';
+
+export function GroupCard({ chatId }: { chatId: string }): ReactElement | null {
+  const navigation = useNavigation();
+  const { uid, commands } = useAccount();
+  const group = useChatValue(
+    chatId,
+    (chat) => chat && pick(chat, ['id', 'type', 'title', 'photoUrl', 'memberIds', 'adminIds']),
+  );
+  const rename = useSheet();
+  if (!group?.title) return null;
+
+  const amAdmin = uid in group.adminIds;
+  const avatar = <ChatAvatar chat={group} size={96} />;
+
+  return (
+    <View className="pt-6">
+      {amAdmin ? (
+        <PhotoField
+          hasPhoto={group.photoUrl !== null}
+          onChange={(photoUrl) => commands.changeGroup(chatId, { photoUrl })}
+        >
+          {avatar}
+        </PhotoField>
+      ) : (
+        <View className="self-center">{avatar}</View>
+      )}
+      <Text role="heading" aria-level={2} size={24} weight="bold" className="px-6 pt-3 text-center">
+        {group.title}
+      </Text>
+      <ChatActions chatId={chatId}>
+        {amAdmin && (
+          <>
+            <ActionDisc
+              icon="person-add-alt-1"
+              label="Add Member"
+              onPress={() => navigation.navigate('AddMembers', { chatId })}
+            />
+            <ActionDisc icon="edit" label="Rename" onPress={rename.open} />
+          </>
+        )}
+      </ChatActions>
+      {rename.isOpen && (
+        <RenameGroupSheet chatId={chatId} title={group.title} onClose={rename.close} />
+      )}
+    </View>
+  );
+}
