@@ -125,7 +125,8 @@ export class FakeServer implements Transport {
     const [, kind, id, part] = name.split('/');
     if (kind === 'users') return users.find(({ uid }) => uid === id);
     const chat = this.chat(id);
-    const reply = { chat, users, changedAt: chat.changedAt };
+    const members = users.filter(({ uid }) => chat.memberIds[uid]);
+    const reply = { chat, users: members, changedAt: chat.changedAt };
     const { after = 0, before = Infinity } = params;
     const messages = this.messages.filter(
       ({ chatId, changedAt, serverAt }) => chatId === id && changedAt > after && serverAt < before,

@@ -16,9 +16,9 @@ function readMark(source: Pick<Chat, 'receipts'>, uid: string): number {
   return receiptOf(source, uid)?.readUpTo ?? 0;
 }
 
-/** Only messages after this `serverAt` can be unread. */
+/** Only messages after this `serverAt` can be unread. One sent at the moment of joining counts. */
 export function unreadAfter(chat: Chat, uid: string): number {
-  return Math.max(chat.lastReadAt, receiptOf(chat, uid)?.joinedAt ?? 0);
+  return Math.max(chat.lastReadAt, (receiptOf(chat, uid)?.joinedAt ?? 0) - 1);
 }
 
 export function markRead(chat: Chat, upTo: number): Chat {
