@@ -9,16 +9,13 @@ const mark = await readFile(new URL('mark.svg', assets), 'utf8');
 
 /** `scale` is the mark's share of the icon, and `radius` the ground's corner, in percent. */
 const icons = {
-  icon: { size: 1024, scale: 0.7, radius: 0 },
+  icon: { size: 1024, scale: 0.72, radius: 0 },
   // Android may crop all but the middle 61%.
   'adaptive-icon': { size: 1024, scale: 0.48 },
-  splash: { size: 512, scale: 0.7, radius: 28 },
+  splash: { size: 512, scale: 0.72, radius: 28 },
   favicon: { size: 96, scale: 0.84, radius: 24 },
   'notification-icon': { size: 96, scale: 0.96 },
 };
-
-// The bird's weight is left of its outline's centre.
-const OPTICAL_SHIFT = 2;
 
 for (const [name, { size, scale, radius }] of Object.entries(icons)) {
   const margin = 50 * (1 - scale);
@@ -26,7 +23,7 @@ for (const [name, { size, scale, radius }] of Object.entries(icons)) {
   const picture = `
     <svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="0 0 100 100">
       <rect width="100" height="100" rx="${radius ?? 0}" fill="${ground}"/>
-      <g transform="translate(${margin + OPTICAL_SHIFT * scale} ${margin}) scale(${scale})">${mark}</g>
+      <g transform="translate(${margin} ${margin}) scale(${scale})">${mark}</g>
     </svg>`;
   await sharp(new TextEncoder().encode(picture)).toFile(
     fileURLToPath(new URL(`${name}.png`, assets)),

@@ -1,4 +1,5 @@
-import { useRef, type ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 import { useColors } from '@/theme/useTheme';
 import { Icon } from './Icon';
@@ -8,13 +9,19 @@ interface Props {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  /** Takes the keyboard whenever its screen comes into view with nothing typed. */
   autoFocus?: boolean;
   editable?: boolean;
 }
 
-export function SearchPill({ label, editable = true, ...input }: Props): ReactElement {
+export function SearchPill({ label, autoFocus, editable = true, ...input }: Props): ReactElement {
   const colors = useColors();
   const field = useRef<TextInput>(null);
+  const wantsFocus = useIsFocused() && autoFocus && editable && input.value === '';
+
+  useEffect(() => {
+    if (wantsFocus) field.current?.focus();
+  }, [wantsFocus]);
 
   const clear = (): void => {
     input.onChangeText('');
