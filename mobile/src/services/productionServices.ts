@@ -11,12 +11,15 @@ import type { Services } from './services';
 function findServerAndGoogle(): Pick<Services, 'serverUrl' | 'signInWithGoogle'> {
   if (Platform.OS === 'web') {
     return {
-      serverUrl: secureServerUrl.parse(location.origin),
+      serverUrl: secureServerUrl(location.origin),
       signInWithGoogle: prepareGoogleSignIn(),
     };
   }
   const { serverUrl, googleClient } = readBuildSettings();
-  return { serverUrl, signInWithGoogle: () => signInWithGoogle(googleClient) };
+  return {
+    serverUrl: secureServerUrl(serverUrl),
+    signInWithGoogle: () => signInWithGoogle(googleClient),
+  };
 }
 
 export function createProductionServices(): Services {

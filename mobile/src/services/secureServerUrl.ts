@@ -1,9 +1,13 @@
-import { z } from 'zod';
+import { invariant } from 'es-toolkit';
 
-const SECURE = /^https:|^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
+const LOOPBACK = ['localhost', '127.0.0.1', '[::1]'];
 
-/** A server's origin. Messages are encrypted in transit, so only loopback may go without TLS. */
-export const secureServerUrl = z
-  .url('SERVER_URL must be an address, such as https://chat.example.org')
-  .transform((url) => new URL(url).origin)
-  .refine((origin) => SECURE.test(origin), 'Linnet only talks to a server over https');
+/** The address's origin. Messages are encrypted in transit, so only loopback may go without TLS. */
+export function secureServerUrl(address: string): string {
+  const { protocol, hostname, origin } = new URL(address);
+  invariant(
+    protocol === 'https:' || (protocol === 'http:' && LOOPBACK.includes(hostname)),
+    `Linnet talks to its server only over https, and this one is at ${address}.`,
+  );
+  return origin;
+}

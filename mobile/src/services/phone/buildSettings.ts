@@ -1,17 +1,19 @@
+import { invariant } from 'es-toolkit';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { z } from 'zod';
-import { secureServerUrl } from '../secureServerUrl';
 
 const settingsSchema = z.object({
-  serverUrl: secureServerUrl,
-  googleClient: z.object({
-    clientId: z.string(`GOOGLE_${Platform.OS.toUpperCase()}_CLIENT_ID was not set for this build`),
-    redirectUri: z.string(),
-  }),
+  serverUrl: z.url(),
+  googleClient: z.object({ clientId: z.string().min(1), redirectUri: z.string() }),
 });
 
 /** What app.config.ts put into this build. */
 export function readBuildSettings(): z.infer<typeof settingsSchema> {
-  return settingsSchema.parse(Constants.expoConfig?.extra?.[Platform.OS]);
+  const { data } = settingsSchema.safeParse(Constants.expoConfig?.extra?.[Platform.OS]);
+  invariant(
+    data,
+    `Build it with SERVER_URL and GOOGLE_${Platform.OS.toUpperCase()}_CLIENT_ID set.`,
+  );
+  return data;
 }

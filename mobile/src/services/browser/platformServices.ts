@@ -5,7 +5,7 @@ import { createNotifier } from './notifier';
 import { createPhotoFiles } from './photoFiles';
 import { sharing } from './sharing';
 
-export function createBrowserServices(store: DeviceStore): PlatformServices {
+export function createPlatformServices(store: DeviceStore): PlatformServices {
   return {
     platform: 'web',
     // A browser has no keychain. The Content-Security-Policy keeps other scripts out of the page.

@@ -7,7 +7,7 @@ import { photoFiles } from './photoFiles';
 import { secrets } from './secrets';
 import { sharing } from './sharing';
 
-export function createPhoneServices(store: DeviceStore): PlatformServices {
+export function createPlatformServices(store: DeviceStore): PlatformServices {
   return {
     platform: Platform.OS === 'ios' ? 'ios' : 'android',
     secrets,

@@ -1,0 +1,1 @@
+module.exports = require('@linnet/mobile/babel.config');

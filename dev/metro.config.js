@@ -1,0 +1,1 @@
+module.exports = require('@linnet/mobile/createMetroConfig')(__dirname);

@@ -1,0 +1,2 @@
+// Metro compiles the style sheet; under Jest, screens render without it.
+export {};

@@ -1,0 +1,5 @@
+import { startTestServer } from '../support/server';
+
+const server = await startTestServer();
+process.once('disconnect', () => void server.close());
+process.send!(server.url);

@@ -1,0 +1,19 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './browser/support/chromium';
+
+export default defineConfig({
+  testDir: 'browser',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  // Each worker runs a server and several people's pages, and the spec's deadlines must still hold.
+  workers: 2,
+  reporter: 'list',
+  timeout: 60_000,
+  expect: { timeout: 10_000 },
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    launchOptions: { executablePath: findChromium() },
+    screenshot: 'only-on-failure',
+  },
+});
