@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { IconRow } from '@/components/ui/IconRow';
 import { useAccount } from '@/hooks/useAccount';
 import { useChatValue } from '@/hooks/useChat';
+import { useOpenChat } from '@/hooks/useOpenChat';
 import { useSheet } from '@/hooks/useSheet';
 import { ActionDisc } from '@/components/ui/ActionDisc';
 import { BlockRow } from './BlockRow';
@@ -13,12 +14,13 @@ import { ChatActions } from './ChatActions';
 
 export function ContactActions({ user }: { user: User }): ReactElement {
   const navigation = useNavigation();
+  const openChat = useOpenChat();
   const { uid } = useAccount();
   const chatId = directChatId(uid, user.uid);
   const hasChat = useChatValue(chatId, (chat) => chat !== undefined);
   const report = useSheet();
 
-  const write = (): void => navigation.navigate('Conversation', { chatId }, { pop: true });
+  const write = (): void => openChat(chatId);
   const edit = (): void => navigation.navigate('Tabs', { screen: 'Profile' }, { pop: true });
 
   if (user.uid === uid) {

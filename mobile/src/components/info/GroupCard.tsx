@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { pick } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ChatAvatar } from '@/components/avatars/ChatAvatar';
@@ -8,6 +7,7 @@ import { RenameGroupSheet } from '@/components/sheets/RenameGroupSheet';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/useAccount';
 import { useChatValue } from '@/hooks/useChat';
+import { useChatFace } from '@/hooks/useChatFace';
 import { useSheet } from '@/hooks/useSheet';
 import { ActionDisc } from '@/components/ui/ActionDisc';
 import { ChatActions } from './ChatActions';
@@ -15,14 +15,11 @@ import { ChatActions } from './ChatActions';
 export function GroupCard({ chatId }: { chatId: string }): ReactElement | null {
   const navigation = useNavigation();
   const { uid, commands } = useAccount();
-  const group = useChatValue(
-    chatId,
-    (chat) => chat && pick(chat, ['id', 'type', 'title', 'photoUrl', 'memberIds', 'adminIds']),
-  );
+  const group = useChatFace(chatId);
+  const amAdmin = useChatValue(chatId, (chat) => chat?.adminIds[uid] === true);
   const rename = useSheet();
-  if (!group?.title) return null;
+  if (!group) return null;
 
-  const amAdmin = uid in group.adminIds;
   const avatar = <ChatAvatar chat={group} size={96} />;
 
   return (

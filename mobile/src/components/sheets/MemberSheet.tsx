@@ -7,6 +7,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
 import { useChatValue } from '@/hooks/useChat';
 import type { Member } from '@/hooks/useMembers';
+import { useOpenChat } from '@/hooks/useOpenChat';
 import { useSheet } from '@/hooks/useSheet';
 import { ConfirmSheet } from './ConfirmSheet';
 import { Sheet } from './Sheet';
@@ -20,6 +21,7 @@ interface MemberSheetProps {
 export function MemberSheet({ chatId, member, onClose }: MemberSheetProps): ReactElement {
   const { uid, username, displayName } = member.user;
   const navigation = useNavigation();
+  const openChat = useOpenChat();
   const { uid: myUid, commands } = useAccount();
   const amAdmin = useChatValue(chatId, (chat) => chat?.adminIds[myUid] === true);
   const promotion = useAction(() => commands.makeAdmin(chatId, uid));
@@ -29,9 +31,7 @@ export function MemberSheet({ chatId, member, onClose }: MemberSheetProps): Reac
     onClose();
     act();
   };
-  const write = closeAnd(() =>
-    navigation.navigate('Conversation', { chatId: directChatId(myUid, uid) }),
-  );
+  const write = closeAnd(() => openChat(directChatId(myUid, uid)));
   const view = closeAnd(() =>
     navigation.navigate('ContactInfo', { uid, username: username ?? uid }),
   );
