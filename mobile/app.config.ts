@@ -1,6 +1,7 @@
 // Lets this file import other TypeScript files.
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 import { version } from './package.json';
 import { palettes } from './src/theme/colors';
 
@@ -19,8 +20,7 @@ const config: ExpoConfig = {
   slug: 'linnet',
   description: 'A private messenger for friends and family.',
   version,
-  // Google returns from sign-in on the scheme that equals the app's identifier.
-  scheme: ['linnet', APP_ID],
+  scheme: 'linnet',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: asset('icon'),
@@ -32,6 +32,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    // Google returns from sign-in on this scheme. On iOS, Expo registers it unasked.
+    scheme: APP_ID,
     adaptiveIcon: {
       foregroundImage: asset('adaptive-icon'),
       monochromeImage: asset('adaptive-icon'),
@@ -74,4 +76,8 @@ const config: ExpoConfig = {
   },
 };
 
-export default config;
+// expo-notifications claims Apple's push service, which local notifications do not need.
+export default withEntitlementsPlist(config, (entitlements) => {
+  delete entitlements.modResults['aps-environment'];
+  return entitlements;
+});
