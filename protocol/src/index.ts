@@ -6,6 +6,7 @@ export * from './quote';
 export * from './refusal';
 export * from './replies';
 export * from './requests';
+export * from './searchText';
 export * from './shapes';
 export * from './text';
 export * from './ticks';

@@ -1,10 +1,9 @@
-import { limits, type SearchQuery, type SearchReply } from '@linnet/protocol';
+import { limits, searchTextOf, type SearchQuery, type SearchReply } from '@linnet/protocol';
 import sql from 'sql-template-tag';
 import type { Context } from '../../context';
 import { readAsMember } from '../chats/guard';
 import { loadUsers } from '../users/userRecords';
 import { loadMessages, mentionedIn } from './messageRecords';
-import { searchTextOf } from './searchText';
 
 export function findMessages(
   context: Context,

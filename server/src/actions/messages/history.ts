@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import type { GroupEvent, Message } from '@linnet/protocol';
+import { searchTextOf, type GroupEvent, type Message } from '@linnet/protocol';
 import sql from 'sql-template-tag';
 import type { Transaction } from '../../db/transaction';
 import { advanceClock } from '../chats/clock';
 import type { ChatState } from '../chats/guard';
 import { emit } from '../notices';
-import { searchTextOf } from './searchText';
 
 export type Draft = Omit<Message, 'serverAt' | 'changedAt'>;
 

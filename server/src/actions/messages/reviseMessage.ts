@@ -1,4 +1,4 @@
-import { Refusal, type Message } from '@linnet/protocol';
+import { Refusal, searchTextOf, type Message } from '@linnet/protocol';
 import { isEqual } from 'es-toolkit';
 import sql from 'sql-template-tag';
 import type { Context } from '../../context';
@@ -8,7 +8,6 @@ import { lockAsMember, type ChatState } from '../chats/guard';
 import { discardPhotos } from '../media/discardPhotos';
 import { emit } from '../notices';
 import { requireMessage } from './messageRecords';
-import { searchTextOf } from './searchText';
 
 export interface MessageAddress {
   chatId: string;

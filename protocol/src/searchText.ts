@@ -1,10 +1,20 @@
-import { deburr } from 'es-toolkit';
-
 // Latin, Greek and Cyrillic accents; Hebrew and Arabic vowel points; variation selectors.
 const ACCENTS = /\p{Variation_Selector}|(?=\p{Mn})[\u0300-\u06FF]/gu;
 // These scripts put no spaces between words, so each character counts as the start of one.
 const UNSPACED =
   /[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]/gu;
+// Letters that Unicode does not take apart into a plain letter and an accent.
+const PLAIN: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  đ: 'd',
+  ð: 'd',
+  ł: 'l',
+  ı: 'i',
+  ς: 'σ',
+};
 const WORD = /[\p{L}\p{N}\p{M}]+/gu;
 
 /**
@@ -13,6 +23,7 @@ const WORD = /[\p{L}\p{N}\p{M}]+/gu;
  */
 export function searchTextOf(text: string): string {
   const bare = text.normalize('NFKD').replace(ACCENTS, '').normalize('NFC').toLowerCase();
-  const words = deburr(bare).replaceAll('ς', 'σ').replace(UNSPACED, ' $& ').match(WORD);
+  const plain = bare.replace(/[ß-ς]/g, (letter) => PLAIN[letter] ?? letter);
+  const words = plain.replace(UNSPACED, ' $& ').match(WORD);
   return words ? ` ${words.join(' ')}` : '';
 }
