@@ -1,4 +1,5 @@
 import { limits } from '@linnet/protocol';
+import { pickBy } from 'es-toolkit';
 import { json, Router } from 'express';
 import { accountRoutes } from './account';
 import { authRoutes } from './auth';
@@ -27,7 +28,9 @@ export function createRouter(tools: RouteTools): Router {
     const [method, path] = route.name.split(' ') as [string, string];
     router[method.toLowerCase() as 'get'](path, async (request, response) => {
       response.set('Cache-Control', 'no-store');
-      const { body, query } = request as { body: unknown; query: unknown };
+      const body: unknown = request.body;
+      // `?before=` means the same as leaving it out.
+      const query = pickBy(request.query, (value) => value !== '');
       const reply = await route.answer({ ...tools, request, response, body, query });
       if (reply) response.json(reply);
       else if (!response.headersSent) response.sendStatus(204);

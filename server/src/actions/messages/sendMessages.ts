@@ -11,7 +11,13 @@ import type { Transaction } from '../../db/transaction';
 import { metrics } from '../../metrics';
 import { keepRefusal } from '../chats/chatQueue';
 import { announceChat } from '../chats/chatRecords';
-import { lockChats, requireMember, requireWritable, type LockMode } from '../chats/guard';
+import {
+  lockChats,
+  requireMember,
+  requireWritable,
+  type ChatState,
+  type LockMode,
+} from '../chats/guard';
 import { closeUnusedChats, hasNoHistory, openDirectChats } from '../chats/openDirectChats';
 import { claimPhoto } from '../media/claimPhoto';
 import { stampMessage, storeMessages, type Draft } from './history';
@@ -52,7 +58,7 @@ export async function sendMessages(
     if (earlier) throw new Refusal('conflict', 'That message id is already in use');
 
     const draft: Draft = { ...payload, senderId: uid, kind: 'text' };
-    if (replyToId) draft.replyTo = quoteFrom(chatId, known.get(replyToId));
+    if (replyToId) draft.replyTo = quoteFrom(chat, known.get(replyToId));
     // Last of the checks, since nothing may be refused once it has written.
     if (photoUrl)
       Object.assign(draft, await claimPhoto(tx, photoUrl, { use: 'message', uid, chatId }));
@@ -75,8 +81,10 @@ export async function sendMessages(
   return answers;
 }
 
-function quoteFrom(chatId: string, original: Message | undefined): Quote {
-  if (original?.chatId !== chatId || original.kind !== 'text') {
+function quoteFrom(chat: ChatState, original: Message | undefined): Quote | undefined {
+  // The original may have been erased while its reply waited in an outbox.
+  if (!original && chat.erasedAt > 0) return undefined;
+  if (original?.chatId !== chat.id || original.kind !== 'text') {
     throw new Refusal('bad_input', "The message you replied to isn't in this chat");
   }
   return quoteOf(original);

@@ -29,8 +29,9 @@ export async function announceReceipts(tx: Transaction, moves: Move[]): Promise<
       from json_to_recordset(${JSON.stringify(movers)}) as mover ("chatId" text, uid uuid, read boolean)`),
     tx.query<{ chatId: string; senderIds: string[] }>(sql`
       select "chatId", array(
-        select distinct sender_id from messages
-        where chat_id = "chatId" and server_at > above and server_at <= "upTo") as "senderIds"
+        select sender_id from messages
+        where chat_id = "chatId" and server_at > above and server_at <= "upTo"
+        intersect select uid from members where chat_id = "chatId") as "senderIds"
       from json_to_recordset(${JSON.stringify(spans)}) as ("chatId" text, above bigint, "upTo" bigint)`),
   ]);
 
