@@ -77,7 +77,8 @@ export class Client {
     this.socket.onAny((name, payload) => this.events.push({ name, payload }));
     await new Promise<void>((resolve, reject) => {
       this.socket.once('connect', resolve).once('connect_error', reject);
-      this.socket.io.once('close', (reason) => reject(new Error(reason)));
+      // A refused handshake closes the link just before it reports the refusal.
+      this.socket.io.once('close', (reason) => setImmediate(reject, new Error(reason)));
     });
     return this;
   }
