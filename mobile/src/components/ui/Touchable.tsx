@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, type GestureResponderEvent, type Role } from 'react-native';
 
 const feedbacks = {
   highlight:
@@ -9,6 +9,8 @@ const feedbacks = {
 
 const focusRing =
   'web:focus-visible:outline web:focus-visible:outline-2 web:focus-visible:outline-accent-text';
+
+const CHOICES: (Role | undefined)[] = ['checkbox', 'radio', 'switch', 'tab'];
 
 export interface TouchableProps extends ComponentProps<typeof Pressable> {
   /** `highlight` suits what has no ground of its own, `dim` what is filled. */
@@ -26,6 +28,18 @@ export function Touchable({
       role="button"
       className={`web:select-none ${feedbacks[feedback]} ${focusRing} ${className}`}
       {...props}
+      {...(CHOICES.includes(props.role) && pressedBySpace(props))}
     />
   );
+}
+
+/** In a browser, Pressable answers to the space bar only when it is a button. */
+function pressedBySpace({ onPress, disabled }: TouchableProps): object {
+  return {
+    onKeyDown(event: GestureResponderEvent & { key?: string }) {
+      if (event.key !== ' ' || disabled) return;
+      event.preventDefault();
+      onPress?.(event);
+    },
+  };
 }
