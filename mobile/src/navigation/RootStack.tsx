@@ -11,6 +11,7 @@ import { BlockedPeopleScreen } from '@/screens/BlockedPeopleScreen';
 import { ContactInfoScreen } from '@/screens/ContactInfoScreen';
 import { ConversationScreen } from '@/screens/ConversationScreen';
 import { GroupInfoScreen } from '@/screens/GroupInfoScreen';
+import { MessageSearchScreen } from '@/screens/MessageSearchScreen';
 import { NewGroupScreen } from '@/screens/NewGroupScreen';
 import { ProfileSetupScreen } from '@/screens/ProfileSetupScreen';
 import { SignInScreen } from '@/screens/SignInScreen';
@@ -52,6 +53,7 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="GroupInfo" component={GroupInfoScreen} />
           <Stack.Screen name="NewGroup" component={NewGroupScreen} />
           <Stack.Screen name="AddMembers" component={AddMembersScreen} />
+          <Stack.Screen name="MessageSearch" component={MessageSearchScreen} />
           <Stack.Screen name="BlockedPeople" component={BlockedPeopleScreen} />
         </>
       )}
