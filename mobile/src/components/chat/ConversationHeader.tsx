@@ -9,9 +9,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useChatValue } from '@/hooks/useChat';
+import { useChatFace } from '@/hooks/useChatFace';
 import { useFreshUser } from '@/hooks/useUser';
 import { personName } from '@/wording/names';
-import { useChatFace } from './useChatFace';
 import { usePeerId } from './usePeer';
 import { useStatus } from './useStatus';
 
@@ -57,7 +57,7 @@ function PeerTitle({ chatId, peerId }: { chatId: string; peerId: string }): Reac
 function GroupTitle({ chatId }: { chatId: string }): ReactElement | null {
   const navigation = useNavigation();
   const group = useChatFace(chatId);
-  if (!group?.title) return null;
+  if (!group) return null;
   return (
     <Title
       chatId={chatId}

@@ -4,6 +4,7 @@ import { createContext, createRef, use, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import type { LocalPhoto } from '@/services/services';
+import { showToast } from '@/stores/toast';
 import type { ShownMessage } from './shownMessage';
 
 export type OverlayKind =
@@ -37,12 +38,23 @@ export interface Controls {
   close(): void;
   reply(message: Message): void;
   edit(message: Message): void;
+  attach(photo: LocalPhoto): void;
   /** Runs a tap inside a bubble, unless it is the click that a browser sends after a long-press. */
   tap(action: () => void): void;
 }
 
 export function createControls(chatId: string): Controls {
   const state = createStore<ControlState>(() => ({}));
+
+  /** Gives the composer something else to do, unless that would lose what was typed in an edit. */
+  function compose(next: ControlState): void {
+    const { editing } = state.getState();
+    state.setState({ overlay: undefined });
+    if (editing && editing.text !== editing.message.text)
+      showToast('Save or cancel your edit first');
+    else state.setState({ editing: undefined, ...next });
+  }
+
   return {
     chatId,
     state,
@@ -50,10 +62,9 @@ export function createControls(chatId: string): Controls {
     field: createRef(),
     open: (kind, message) => state.setState({ overlay: { kind, message } }),
     close: () => state.setState({ overlay: undefined }),
-    reply: (message) =>
-      state.setState({ overlay: undefined, editing: undefined, replyingTo: message }),
-    edit: (message) =>
-      state.setState({ overlay: undefined, editing: { message, text: message.text } }),
+    reply: (message) => compose({ replyingTo: message }),
+    edit: (message) => compose({ editing: { message, text: message.text } }),
+    attach: (photo) => compose({ photo }),
     tap(action) {
       if (!state.getState().overlay) action();
     },

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { usePhotoPicker } from '@/hooks/usePhotoPicker';
-import type { LocalPhoto } from '@/services/services';
 import { useControls } from '../controls';
 import { Attachments } from './Attachments';
 import { MessageField } from './MessageField';
@@ -14,12 +13,8 @@ import { usePastedPhoto } from './usePastedPhoto';
 const COUNTER_FROM = limits.messageText - 200;
 
 export function Composer(): ReactElement {
-  const { state, field } = useControls();
+  const { field, attach } = useControls();
   const { pickPhoto, accessPrompt } = usePhotoPicker();
-
-  function attach(photo: LocalPhoto | null): void {
-    if (photo) state.setState({ photo });
-  }
   usePastedPhoto(field, attach);
 
   return (
@@ -31,7 +26,7 @@ export function Composer(): ReactElement {
           label="Add photo"
           color="muted"
           size={26}
-          onPress={() => void pickPhoto().then(attach)}
+          onPress={() => void pickPhoto().then((photo) => photo && attach(photo))}
         />
         <Writing />
       </View>

@@ -32,7 +32,7 @@ export function MessageList({ conversation, rows, at }: Props): ReactElement {
   );
 
   return (
-    <View className="flex-1">
+    <View className="flex-1 border-t border-line">
       <FlashList
         key={jumps}
         role="region"

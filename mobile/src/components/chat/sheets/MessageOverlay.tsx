@@ -22,12 +22,14 @@ function OpenOverlay({ kind, opened }: { kind: OverlayKind; opened: ShownMessage
   const controls = useControls();
   const { close } = controls;
   const { commands } = useAccount();
-  const message: ShownMessage = useMessage(opened.chatId, opened.id) ?? opened;
+  const current = useMessage(opened.chatId, opened.id);
+  const message: ShownMessage = current ?? opened;
   const sender = useUser(message.senderId);
 
+  const gone = current ? current.unsent : !opened.waiting;
   useEffect(() => {
-    if (message.unsent) close();
-  }, [message.unsent, close]);
+    if (gone) close();
+  }, [gone, close]);
 
   if (kind === 'options') return <MessageSheet message={message} controls={controls} />;
   if (kind === 'photo') return <PhotoViewer message={message} onClose={close} />;
