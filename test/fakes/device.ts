@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { tickState } from '@linnet/protocol';
 import type { Transport } from '@/services/transport';
 import type { AccountEvents } from '@/sync/core';
@@ -45,6 +46,15 @@ export class Device {
   restart() {
     this.forceQuit();
     return this.engine.start();
+  }
+
+  /** Makes the app store its cache now, as a moment out of sight does. Resolves to all that is stored. */
+  async storeEverything() {
+    const { visibility, store } = this.services;
+    visibility.set('hidden');
+    visibility.set('foreground');
+    await setImmediate();
+    return [...store.entries.values()].join();
   }
 
   /** Does what a Conversation does. Resolves to the function that leaves it. */

@@ -38,15 +38,16 @@ export function useConversation(chatId: string, at?: number): Conversation {
   const offline = useOffline();
   const outboxItems = useOutboxItems(chatId);
   const span = useCached(() => {
-    // Until the list has come, a direct chat only seems to be empty.
-    const history = cache.chats() && cache.history(chatId);
+    const history = cache.history(chatId);
     return history && shownSpan(history);
   });
 
+  // Fixed at the first sight of the chat's row, since reading it moves the mark.
+  const hasRow = useCached(() => cache.chat(chatId) !== undefined);
   const dividerAt = useMemo(() => {
-    const chat = cache.chat(chatId);
+    const chat = hasRow ? cache.chat(chatId) : undefined;
     return chat?.unreadCount ? unreadAfter(chat, uid) : null;
-  }, [cache, chatId, uid]);
+  }, [cache, chatId, uid, hasRow]);
   const openAt = at ?? dividerAt ?? undefined;
 
   useEffect(() => pages.hold(chatId), [pages, chatId]);

@@ -1,10 +1,10 @@
 import { chatSchema, userSchema } from '@linnet/protocol';
 import type { Chat, ChatReply, ChatsReply, User } from '@linnet/protocol';
-import { replaceEqualDeep, type QueryClient } from '@tanstack/query-core';
-import { keyBy, omit } from 'es-toolkit';
+import { hashKey, replaceEqualDeep, type QueryClient } from '@tanstack/query-core';
+import { differenceBy, keyBy, omit, partition } from 'es-toolkit';
 import { z } from 'zod';
 import { createEmitter, type Emitter } from '@/services/emitter';
-import { mergeRow } from './chatRow';
+import { isUnbegun, mergeRow } from './chatRow';
 import { historySchema, type History } from './history';
 import { mergeUser } from './mergeUser';
 
@@ -35,6 +35,9 @@ export interface Cache extends Pick<Emitter<CacheEvents>, 'on'> {
   putChats(reply: ChatsReply): void;
   putChat(reply: ChatReply): void;
   updateChat(chatId: string, update: (chat: Chat) => Chat): void;
+  /** Takes away only the row. */
+  unlist(chatId: string): void;
+  /** For a chat that this person is not in any more. */
   dropChat(chatId: string): void;
   putUsers(users: User[]): void;
   /** For search results, which say nothing about presence. */
@@ -55,7 +58,9 @@ export function createCache(queryClient: QueryClient, uid: string): Cache {
   let isOpen = true;
   queryClient.setQueryDefaults([CACHE_KEY], { gcTime: Infinity, structuralSharing: false });
 
-  const read = (): Cached => queryClient.getQueryData([CACHE_KEY]) ?? NOTHING;
+  // Every mounted hook reads on every change, so the key is hashed once.
+  const hash = hashKey([CACHE_KEY]);
+  const read = (): Cached => queryClient.getQueryCache().get<Cached>(hash)?.state.data ?? NOTHING;
   const rows = (): Chat[] => read().chats ?? [];
   const chat = (chatId: string): Chat | undefined => rows().find(({ id }) => id === chatId);
 
@@ -82,12 +87,13 @@ export function createCache(queryClient: QueryClient, uid: string): Cache {
     if (changed.length > 0) write({ users: { ...users, ...keyBy(changed, (user) => user.uid) } });
   }
 
+  function unlist(chatId: string): void {
+    write({ chats: read().chats?.filter(({ id }) => id !== chatId) });
+  }
+
   function dropChat(chatId: string): void {
-    const { chats, histories } = read();
-    write({
-      chats: chats?.filter(({ id }) => id !== chatId),
-      histories: omit(histories, [chatId]),
-    });
+    unlist(chatId);
+    write({ histories: omit(read().histories, [chatId]) });
     events.emit('chatLost', chatId);
   }
 
@@ -99,13 +105,14 @@ export function createCache(queryClient: QueryClient, uid: string): Cache {
     history: (chatId) => read().histories[chatId],
     putChats({ chats, users }) {
       const held = keyBy(rows(), ({ id }) => id);
-      const listed = new Set(chats.map(({ id }) => id));
+      const unlisted = differenceBy(rows(), chats, ({ id }) => id);
+      const [unbegun, lost] = partition(unlisted, isUnbegun);
       const merged = chats.map((row) =>
         replaceEqualDeep(held[row.id], mergeRow(held[row.id], row, uid)),
       );
       putUsers(users);
-      write({ chats: merged.sort(newestFirst) });
-      for (const chatId of Object.keys(held)) if (!listed.has(chatId)) dropChat(chatId);
+      write({ chats: [...merged, ...unbegun].sort(newestFirst) });
+      for (const { id } of lost) dropChat(id);
     },
     putChat(reply) {
       putUsers(reply.users);
@@ -116,6 +123,7 @@ export function createCache(queryClient: QueryClient, uid: string): Cache {
       const held = chat(chatId);
       if (held) writeRow(held, update(held));
     },
+    unlist,
     dropChat,
     putUsers,
     meetUsers: (users) => putUsers(users.map((user) => ({ ...read().users[user.uid], ...user }))),

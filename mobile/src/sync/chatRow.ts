@@ -8,6 +8,11 @@ export function isMuted({ mutedUntil }: Pick<Chat, 'mutedUntil'>): boolean {
   return mutedUntil !== null && mutedUntil > Date.now();
 }
 
+/** Whether the row is the device's own. One from the server has a receipt for each member. */
+export function isUnbegun({ receipts }: Chat): boolean {
+  return receipts.length === 0;
+}
+
 export function receiptOf({ receipts }: Pick<Chat, 'receipts'>, uid: string): Receipt | undefined {
   return receipts.find((receipt) => receipt.uid === uid);
 }

@@ -1,4 +1,4 @@
-import type { Message } from '@linnet/protocol';
+import { directPeerId, type Message } from '@linnet/protocol';
 import { backoff } from '@/services/backoff';
 import { isRefusal } from '@/services/errors';
 import type { Core } from './core';
@@ -24,7 +24,7 @@ export interface ChatSync {
   loadNewest(chatId: string): Promise<void>;
 }
 
-export function createChatSync({ api, link, cache }: Core, receipts: Receipts): ChatSync {
+export function createChatSync({ uid, api, link, cache }: Core, receipts: Receipts): ChatSync {
   const lanes = createLanes();
   let failures = 0;
   let nextSync: ReturnType<typeof setTimeout> | undefined;
@@ -46,6 +46,7 @@ export function createChatSync({ api, link, cache }: Core, receipts: Receipts): 
   async function catchUpMessages(chatId: string, clock: number): Promise<void> {
     const history = cache.history(chatId);
     if (!history || history.changedAt >= clock) return;
+    if (history.changedAt === 0) return loadNewest(chatId);
     const changes = await api.changes(chatId, history.changedAt);
     if ('reset' in changes) return loadNewest(chatId);
     const { messages, changedAt } = changes;
@@ -59,7 +60,8 @@ export function createChatSync({ api, link, cache }: Core, receipts: Receipts): 
       if ((cache.chat(chatId)?.changedAt ?? 0) < clock) cache.putChat(await api.chat(chatId));
     } catch (error) {
       if (!isRefusal(error, 'not_found')) throw error;
-      cache.dropChat(chatId);
+      // A direct chat is never taken away: one that is not found has yet to begin.
+      if (!directPeerId(chatId, uid)) cache.dropChat(chatId);
     }
   }
 

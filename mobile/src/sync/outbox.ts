@@ -11,6 +11,7 @@ import { afterFailure, afterRetry, itemsIn, messageOf, payloadOf } from './outbo
 import { outboxItemSchema, type OutboxItem } from './outboxItem';
 import { openShelf } from './shelf';
 import type { Typing } from './typing';
+import { listUnbegunChats } from './unbegunChats';
 
 const CHAT_GONE = "A message wasn't sent, because you're no longer in its chat.";
 
@@ -102,6 +103,7 @@ export async function openOutbox(core: Core, sync: ChatSync, typing: Typing): Pr
   }
 
   items().forEach(({ chatId }) => removeConfirmed(cache.history(chatId)));
+  listUnbegunChats(core, items());
   cache.on('history', removeConfirmed);
   link.on('up', () => items().forEach(({ chatId }) => void flush(chatId)));
 
@@ -117,6 +119,7 @@ export async function openOutbox(core: Core, sync: ChatSync, typing: Typing): Pr
         messageId,
         store({ ...written, messageId, text, clientAt, attempts: 0, state: 'pending' }),
       );
+      listUnbegunChats(core, items());
       typing.stop(written.chatId);
       void flush(written.chatId);
     },
@@ -126,7 +129,10 @@ export async function openOutbox(core: Core, sync: ChatSync, typing: Typing): Pr
       void shelf.put(messageId, afterRetry(item));
       void flush(item.chatId);
     },
-    discard: remove,
+    discard(messageId) {
+      remove(messageId);
+      listUnbegunChats(core, items());
+    },
     count: () => items().length,
   };
 }

@@ -49,10 +49,12 @@ export function createPages({ uid, api, cache }: Core, sync: ChatSync): Pages {
   }
 
   async function loadFirstPage(chatId: string): Promise<void> {
-    // A direct chat with no row has yet to begin. A group with none is new to us, or not ours.
-    const isKnown = (): boolean => Boolean(cache.chat(chatId) ?? directPeerId(chatId, uid));
-    if (!isKnown()) await sync.catchUp(chatId, Infinity);
-    if (!isKnown()) return;
+    if (!cache.chat(chatId)) {
+      // A direct chat that is not in the list has yet to begin, so it opens without the network.
+      const isDirect = directPeerId(chatId, uid) !== null;
+      if (!isDirect || !cache.chats()) await sync.catchUp(chatId, Infinity);
+      if (!isDirect && !cache.chat(chatId)) return;
+    }
     const history = cache.history(chatId) ?? historyOf(cache.chat(chatId));
     cache.putHistory(chatId, history);
     if (!hasFullPage(history)) await sync.loadNewest(chatId);

@@ -1,4 +1,4 @@
-import type { SendPayload } from '@linnet/protocol';
+import { directChatId, type SendPayload } from '@linnet/protocol';
 import type { AxiosRequestConfig } from 'axios';
 import { expect, test, vi } from 'vitest';
 import { silence } from '../../fakes/fakeServer';
@@ -142,6 +142,25 @@ test('messages keep their order when the clock is set back, across a restart too
   phone.services.hasNetwork.set(true);
   await pass();
   expect(stored()).toEqual(['one', 'two', 'three']);
+});
+
+test('a first message keeps its chat in the list until it is sent or discarded', async () => {
+  const { server, phone } = await anaAndBen();
+  const cy = aUser('cy');
+  const chatId = directChatId(server.me.uid, cy.uid);
+  server.answers['message:send'] = refuse('forbidden');
+  phone.account.cache.meetUsers([cy]);
+  phone.send(chatId, 'hello');
+  await pass(1000);
+  await phone.restart();
+  await pass();
+  expect(phone.account.cache.chats()[0].id).toBe(chatId);
+  expect(phone.account.cache.user(cy.uid)).toEqual(cy);
+
+  const lost = phone.record('chatLost');
+  phone.account.outbox.discard(phone.unsent(chatId)[0].messageId);
+  expect(phone.chat(chatId)).toBeUndefined();
+  expect(lost).toEqual([]);
 });
 
 test('an upload shows its progress, and times out only when that stops', async () => {

@@ -28,7 +28,7 @@ test('a Conversation that another screen covers reads nothing', async () => {
 test('messages that could not be fetched are not marked read', async () => {
   const { server, phone, chatId, benSays } = await anaAndBen();
   await phone.open(chatId);
-  server.answers[`GET /chats/${chatId}/changes`] = refuse('unavailable');
+  server.answers[`GET /chats/${chatId}/messages`] = refuse('unavailable');
   server.socket.hangUp();
   benSays('hi');
   await pass(5000);
