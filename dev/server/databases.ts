@@ -10,9 +10,12 @@ export function siblingDatabase(databaseUrl: string, name: string): string {
   return Object.assign(new URL(databaseUrl), { pathname: name }).href;
 }
 
-function administer(databaseUrl: string, statement: (quotedName: string) => string): Promise<void> {
+async function administer(
+  databaseUrl: string,
+  statement: (quotedName: string) => string,
+): Promise<void> {
   const name = pg.escapeIdentifier(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
-  return withConnection(siblingDatabase(databaseUrl, 'postgres'), (client) =>
+  await withConnection(siblingDatabase(databaseUrl, 'postgres'), (client) =>
     client.query(statement(name)),
   );
 }

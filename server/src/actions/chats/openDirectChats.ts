@@ -2,6 +2,7 @@ import { directPeerId } from '@linnet/protocol';
 import { uniqBy } from 'es-toolkit';
 import sql from 'sql-template-tag';
 import type { Transaction } from '../../db/transaction';
+import { holdPresence } from '../presence/recordConnections';
 import { holdPeople } from '../users/holdPeople';
 import type { ChatState } from './guard';
 
@@ -23,6 +24,8 @@ export async function openDirectChats(
     wanted.flatMap(({ pair }) => pair),
   );
   const possible = wanted.filter(({ pair }) => pair.every((uid) => reachable.has(uid)));
+  // Someone coming or going right now is then either in the chat's announcement, or heard after it.
+  holdPresence(tx, [...reachable]);
   tx.write(sql`
     with opened as (
       insert into chats (id, type, created_by, created_at)

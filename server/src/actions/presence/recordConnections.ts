@@ -10,6 +10,10 @@ export interface ConnectionChange {
   at: number;
 }
 
+export function holdPresence(tx: Transaction, uids: string[]): void {
+  tx.write(sql`select from presence where uid = any(${uids}) order by uid for update`);
+}
+
 /** A person is online while any process has them. Their direct chats' peers hear when that changes. */
 export async function recordConnections(
   tx: Transaction,
@@ -22,7 +26,7 @@ export async function recordConnections(
 
   // The process before its people, which is the order that retiring it takes too.
   tx.write(sql`select from processes where id = ${processId} for key share`);
-  tx.write(sql`select from presence where uid = any(${uids}) order by uid for update`);
+  holdPresence(tx, uids);
   tx.write(sql`delete from connections where uid = any(${uids}) and process_id = ${processId}`);
   tx.write(sql`
     insert into connections select uid, ${processId} from presence where uid = any(${connectedIds})`);

@@ -9,6 +9,7 @@ import { advanceClock } from '../chats/clock';
 import { lockChats, type ChatState } from '../chats/guard';
 import { dropMember } from '../chats/membership';
 import { discardPhotos } from '../media/discardPhotos';
+import { holdPresence } from '../presence/recordConnections';
 import { holdAccount } from './holdPeople';
 import { announceUser } from './userRecords';
 
@@ -18,6 +19,7 @@ export function deleteAccount(context: Context, uid: string): Promise<void> {
     // Two deletions at once could each wait for a block or a report that the other has removed.
     tx.write(sql`select pg_advisory_xact_lock(hashtext('delete account'))`);
     await holdAccount(tx, uid);
+    holdPresence(tx, [uid]);
     const chatIds = await findEveryChatOf(tx, uid);
     const chats = await lockChats(tx, chatIds, 'wait');
     const acquaintances = await findAcquaintances(tx, uid);

@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 import type { Transaction } from '../../db/transaction';
 import { signInAgain } from '../../tokens';
 
-// A transaction holds people before it locks chats. With one order there is no deadlock.
+// A transaction holds people, then their presence, then chats. With one order there is no deadlock.
 
 export function noSuchPerson(): Refusal {
   return new Refusal('not_found', 'That person is not on Linnet');
