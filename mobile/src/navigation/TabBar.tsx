@@ -19,7 +19,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   return (
     <View
       role="tablist"
-      className="flex-row border-t-hairline border-line bg-bar"
+      className="flex-row border-t border-line bg-bar"
       style={{ paddingBottom: insets.bottom }}
     >
       {state.routes.map(({ key, name }, index) => (

@@ -1,4 +1,4 @@
-import { GROUP_TOO_SMALL, limits } from '@linnet/protocol';
+import { limits } from '@linnet/protocol';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { TextField } from '@/components/forms/TextField';
@@ -10,7 +10,10 @@ import { useAccount } from '@/hooks/useAccount';
 import { useNewGroup } from '@/hooks/useNewGroup';
 import type { ScreenProps } from '@/navigation/routes';
 
-const needs = { count: limits.groupInviteesMin, hint: GROUP_TOO_SMALL };
+const needs = {
+  count: limits.groupInviteesMin,
+  hint: `Choose at least ${limits.groupInviteesMin} other members`,
+};
 
 export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactElement {
   const { uid } = useAccount();

@@ -21,6 +21,7 @@ const light = {
   tint: '#DBEAFE',
   pressed: 'rgba(15, 23, 42, 0.06)',
   scrim: 'rgba(0, 0, 0, 0.5)',
+  shadow: 'rgba(15, 23, 42, 0.16)',
   inverse: '#1E293B',
   onInverse: '#F8FAFC',
   viewer: '#000000',
@@ -50,6 +51,7 @@ const dark: Palette = {
   tint: '#1B2A45',
   pressed: 'rgba(255, 255, 255, 0.07)',
   scrim: 'rgba(0, 0, 0, 0.65)',
+  shadow: 'rgba(0, 0, 0, 0.6)',
   inverse: '#E2E8F0',
   onInverse: '#0F172A',
 };

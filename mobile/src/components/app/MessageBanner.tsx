@@ -9,6 +9,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useChatFace } from '@/hooks/useChatFace';
 import { useOpenChat } from '@/hooks/useOpenChat';
 import type { ChatAlert } from '@/services/services';
+import { useColors } from '@/theme/useTheme';
 
 interface Props {
   alert: ChatAlert;
@@ -18,6 +19,7 @@ interface Props {
 export function MessageBanner({ alert: { chatId, title, body }, onDismiss }: Props): ReactElement {
   const chat = useChatFace(chatId);
   const openChat = useOpenChat();
+  const colors = useColors();
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
@@ -28,11 +30,12 @@ export function MessageBanner({ alert: { chatId, title, body }, onDismiss }: Pro
     <Animated.View
       entering={FadeInUp}
       exiting={FadeOutUp}
-      style={{ position: 'absolute', top: insets.top + 6, left: 8, right: 8 }}
+      style={{ position: 'absolute', top: insets.top + 4, left: 8, right: 8 }}
     >
       <View
         role="alert"
-        className="flex-row items-center rounded-2xl border border-line bg-card pr-1 shadow-lg"
+        className="flex-row items-center rounded-2xl border border-line bg-card pr-1"
+        style={{ boxShadow: `0 6px 20px ${colors.shadow}` }}
       >
         <Touchable
           feedback="dim"
@@ -44,7 +47,7 @@ export function MessageBanner({ alert: { chatId, title, body }, onDismiss }: Pro
             <Text size={15} weight="bold" numberOfLines={1}>
               {title}
             </Text>
-            <Text size={14} color="muted" numberOfLines={2}>
+            <Text size={14} color="muted" numberOfLines={1}>
               {body}
             </Text>
           </View>

@@ -27,7 +27,7 @@ export function Disc({ id, size, photoUrl, children }: Props): ReactElement {
       {children}
       {photoUrl !== null && (
         <Image
-          alt=""
+          accessibilityLabel=""
           source={photoUrl.startsWith('/media/') ? serverUrl + photoUrl : photoUrl}
           recyclingKey={photoUrl}
           style={StyleSheet.absoluteFill}

@@ -20,7 +20,7 @@ export function ChatList({ onFindPeople }: { onFindPeople: () => void }): ReactE
     return (
       <EmptyState
         icon="forum"
-        title="No conversations yet. Find someone by username."
+        title={'No conversations yet.\nFind someone by username.'}
         action={{ label: 'Find People', onPress: onFindPeople }}
       />
     );

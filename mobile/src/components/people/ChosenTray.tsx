@@ -2,8 +2,8 @@ import type { User } from '@linnet/protocol';
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Avatar } from '@/components/avatars/Avatar';
-import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
+import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 
@@ -26,7 +26,7 @@ export function ChosenTray({ chosen, action, onRemove }: Props): ReactElement {
   const tooFew = chosen.length < action.needs.count;
 
   return (
-    <View className="min-h-[72px] flex-row items-center gap-3 border-t-hairline border-line pr-4">
+    <View className="min-h-[72px] flex-row items-center gap-3 border-t border-line pr-4">
       <View className="flex-1 flex-row items-center">
         <ScrollView
           ref={faces}
@@ -58,12 +58,20 @@ export function ChosenTray({ chosen, action, onRemove }: Props): ReactElement {
           </Text>
         )}
       </View>
-      <Button
-        label={action.label}
-        busy={action.busy}
-        disabled={tooFew}
+      <Touchable
+        aria-label={action.label}
+        aria-busy={action.busy}
+        disabled={tooFew || action.busy}
+        feedback="dim"
         onPress={() => action.run(chosen.map(({ uid }) => uid))}
-      />
+        className={`size-12 items-center justify-center rounded-full ${tooFew ? 'bg-chip' : 'bg-accent'}`}
+      >
+        {action.busy ? (
+          <Spinner color="onAccent" />
+        ) : (
+          <Icon name="arrow-forward" color={tooFew ? 'muted' : 'onAccent'} />
+        )}
+      </Touchable>
     </View>
   );
 }

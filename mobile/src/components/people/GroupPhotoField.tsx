@@ -20,7 +20,9 @@ export function GroupPhotoField({ control }: { control: Control<NewGroupValues> 
         className="size-14 items-center justify-center overflow-hidden rounded-full bg-tint"
       >
         <Icon name="photo-camera" color="accentText" />
-        {photo && <Image alt="" source={photo.uri} style={StyleSheet.absoluteFill} />}
+        {photo && (
+          <Image accessibilityLabel="" source={photo.uri} style={StyleSheet.absoluteFill} />
+        )}
       </Touchable>
       {accessPrompt}
     </>

@@ -14,11 +14,12 @@ const sizes = {
   32: 'text-[32px] leading-[40px]',
 };
 
+// A browser needs the weight as well, for the scripts that Inter lacks.
 const weights = {
   regular: 'font-regular',
   medium: 'font-medium',
-  semibold: 'font-semibold',
-  bold: 'font-bold',
+  semibold: 'font-semibold web:[font-synthesis:style] web:[font-weight:600]',
+  bold: 'font-bold web:[font-synthesis:style] web:[font-weight:700]',
 };
 
 const colors = {
