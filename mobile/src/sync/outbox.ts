@@ -55,8 +55,10 @@ export async function openOutbox(core: Core, sync: ChatSync, typing: Typing): Pr
     await shelf.put(item.messageId, item);
     if (!item.photo) return;
     // With no room for a copy of our own, the picked file serves for as long as it lasts.
-    const photo = await services.photoFiles.keep(uid, item.photo).catch(() => item.photo);
-    await update(item.messageId, (stored) => ({ ...stored, photo }));
+    const photo = await services.photoFiles.keep(uid, item.photo).catch(noop);
+    if (!photo) return;
+    if (find(item.messageId)) await shelf.put(item.messageId, { ...item, photo });
+    else await services.photoFiles.discard(photo).catch(noop);
   }
 
   async function upload(messageId: string, photo: LocalPhoto): Promise<void> {

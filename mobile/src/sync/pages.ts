@@ -22,7 +22,7 @@ function hasFullPage({ latest }: History): boolean {
   return !latest.hasOlder || latest.messages.length >= limits.messagePage;
 }
 
-export function createPages({ uid, api, cache }: Core, sync: ChatSync): Pages {
+export function createPages({ uid, api, link, cache }: Core, sync: ChatSync): Pages {
   const holders: string[] = [];
 
   function change(
@@ -68,6 +68,18 @@ export function createPages({ uid, api, cache }: Core, sync: ChatSync): Pages {
     });
   }
 
+  function trim(chatId: string): void {
+    void change(chatId, (history) =>
+      holders.includes(chatId) ? history : newestPageOnly(history),
+    );
+  }
+
+  // A busy chat that nobody opens would otherwise grow for as long as the app runs.
+  link.on('message:new', ({ chatId }) => {
+    const held = cache.history(chatId)?.latest.messages.length ?? 0;
+    if (held >= 2 * limits.messagePage && !holders.includes(chatId)) trim(chatId);
+  });
+
   return {
     isReady(chatId, at = Infinity) {
       const history = cache.history(chatId);
@@ -97,9 +109,7 @@ export function createPages({ uid, api, cache }: Core, sync: ChatSync): Pages {
       holders.push(chatId);
       return () => {
         holders.splice(holders.indexOf(chatId), 1);
-        void change(chatId, (history) =>
-          holders.includes(chatId) ? history : newestPageOnly(history),
-        );
+        trim(chatId);
       };
     },
   };

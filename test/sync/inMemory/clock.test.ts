@@ -100,3 +100,22 @@ test('with 1,000 chats a connect makes one list call, and leaves unchanged rows 
   await pass(1000);
   expect(phone.account.cache.chats().every((row, place) => row === rows[place])).toBe(true);
 });
+
+test('a busy chat keeps every message while it is open, and about a page while it is not', async () => {
+  const { phone, chatId, benSays, stored } = await anaAndBen();
+  async function chatter() {
+    for (let count = 0; count < 300; count += 1) {
+      benSays(`${count}`);
+      await pass();
+    }
+  }
+  const leave = await phone.open(chatId);
+  await chatter();
+  expect(phone.texts(chatId)).toEqual(stored());
+
+  leave();
+  await chatter();
+  const held = phone.texts(chatId);
+  expect(held.length).toBeLessThanOrEqual(100);
+  expect(held).toEqual(stored().slice(-held.length));
+});
