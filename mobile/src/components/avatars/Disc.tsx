@@ -22,9 +22,14 @@ export function Disc({ id, size, photoUrl, children }: Props): ReactElement {
     <View
       aria-hidden
       className="items-center justify-center overflow-hidden rounded-full"
-      style={{ width: size, height: size, backgroundColor: avatarColors[colorIndex] }}
+      style={{ width: size, height: size }}
     >
-      {children}
+      <View
+        // Smaller under a photo, or its colour would fringe the photo's edge.
+        className={`absolute rounded-full ${photoUrl === null ? 'inset-0' : 'inset-px'}`}
+        style={{ backgroundColor: avatarColors[colorIndex] }}
+      />
+      <View>{children}</View>
       {photoUrl !== null && (
         <Image
           accessibilityLabel=""
