@@ -12,8 +12,10 @@ test('profile and presence each come from the later copy, in either order', () =
   expect(mergeUser(renamed, online)).toEqual(merged);
 });
 
-test('presence that the server stops showing is forgotten', () => {
-  expect(mergeUser(online, ben)).toEqual(ben);
+test('presence that the server stops showing is forgotten, and no late copy restores it', () => {
+  const hidden = { ...ben, changedAt: 2 };
+  expect(mergeUser(online, hidden)).toEqual(hidden);
+  expect(mergeUser(hidden, online)).toEqual(hidden);
 });
 
 test('a late copy brings back nothing of a deleted account', () => {

@@ -45,7 +45,8 @@ export function followServerEvents({ uid, link, cache }: Core, sync: ChatSync): 
   link.on('presence', (presence) =>
     sync.inBackground(directChatId(uid, presence.uid), () => {
       const user = cache.user(presence.uid);
-      if (user) cache.putUsers([{ ...user, ...presence }]);
+      // An event that crossed a block on its way must not bring hidden presence back.
+      if (user?.online !== undefined) cache.putUsers([{ ...user, ...presence }]);
     }),
   );
 }

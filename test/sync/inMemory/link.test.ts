@@ -66,3 +66,13 @@ test('a phone registers its device token once', async () => {
   await pass(5000);
   expect(server.payloadsOf('PUT /me/device')).toHaveLength(1);
 });
+
+test('where sockets are blocked, a chat that was never cached still opens', async () => {
+  const { server, phone, chatId, benSays } = await anaAndBen();
+  await phone.engine.signOut();
+  benSays('hi');
+  server.answers.handshake = refuse('unavailable');
+  await phone.engine.signIn();
+  await phone.open(chatId);
+  expect(phone.texts(chatId)).toEqual(['hi']);
+});
