@@ -1,8 +1,17 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- a mock's factory runs before imports do */
 import 'react-native-gesture-handler/jestSetup';
+import { timeoutManager } from '@tanstack/query-core';
 import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// TanStack Query's five-minute collection timers would keep Jest from ending.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 // The mocks that ship with each library.
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
