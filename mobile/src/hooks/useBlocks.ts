@@ -20,8 +20,9 @@ export function useBlocking(): Record<'block' | 'unblock', (user: User) => Promi
   }
 
   return {
-    block: ({ uid, displayName }) => api.block(uid).then(() => announce(`${displayName} blocked`)),
+    block: ({ uid, displayName }) =>
+      api.block(uid).then(() => announce(`You blocked ${displayName}`)),
     unblock: ({ uid, displayName }) =>
-      api.unblock(uid).then(() => announce(`${displayName} unblocked`)),
+      api.unblock(uid).then(() => announce(`You unblocked ${displayName}`)),
   };
 }

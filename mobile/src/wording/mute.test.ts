@@ -1,5 +1,5 @@
 import { FOREVER } from '@linnet/protocol';
-import { add } from 'date-fns';
+import { add } from 'date-fns/add';
 import { expect, test } from 'vitest';
 import { muteText } from './mute';
 import { clockTime, dayOfYear } from './time';

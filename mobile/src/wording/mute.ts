@@ -1,5 +1,5 @@
 import { FOREVER } from '@linnet/protocol';
-import { differenceInCalendarDays } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { clockTime, dayOfYear } from './time';
 
 /** Null for a chat that is not muted, or no longer. */

@@ -37,7 +37,7 @@ export function PhotoField({ hasPhoto, onChange, children }: PhotoFieldProps): R
         className="rounded-full"
       >
         {children}
-        <View className={`${BADGE} absolute -bottom-1 -right-1 h-9 w-9 bg-accent`}>
+        <View className={`${BADGE} absolute -bottom-1.5 -right-1.5 size-9 bg-accent`}>
           {upload.busy ? (
             <Spinner color="onAccent" />
           ) : (
@@ -50,9 +50,9 @@ export function PhotoField({ hasPhoto, onChange, children }: PhotoFieldProps): R
           aria-label="Remove Photo"
           feedback="dim"
           onPress={removal.open}
-          className="absolute -top-2.5 right-0.5 h-11 w-11 items-center justify-center rounded-full"
+          className="absolute -top-2.5 right-0.5 size-11 items-center justify-center rounded-full"
         >
-          <View className={`${BADGE} h-7 w-7 bg-chip`}>
+          <View className={`${BADGE} size-7 bg-chip`}>
             <Icon name="close" size={14} color="muted" />
           </View>
         </Touchable>

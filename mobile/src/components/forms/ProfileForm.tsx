@@ -16,7 +16,7 @@ export function ProfileForm({ onSaved }: { onSaved?: () => void }): ReactElement
   const { control, changed, saving, save } = useProfileForm(onSaved);
 
   return (
-    <View className="gap-3 px-4 pt-6">
+    <View className="gap-4 px-4 pt-6">
       <PhotoField
         hasPhoto={me.photoUrl !== null}
         onChange={(photoUrl) => commands.saveProfile({ photoUrl })}

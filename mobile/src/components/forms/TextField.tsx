@@ -9,7 +9,6 @@ import {
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useSheetKeyboard } from '@/components/sheets/useSheetKeyboard';
 import { Text } from '@/components/ui/Text';
-import { useColors } from '@/theme/useTheme';
 
 interface TextFieldProps<Values extends FieldValues> extends TextInputProps {
   control: Control<Values>;
@@ -41,14 +40,13 @@ export function TextField<Values extends FieldValues>({
   } = useController({ control, name });
   const [focused, setFocused] = useState(false);
   const sheetKeyboard = useSheetKeyboard();
-  const colors = useColors();
   const noteId = useId();
   const error = fieldState.error?.message ?? outsideError;
   const restingBorder = focused ? 'border-accent-text' : 'border-line';
 
   return (
-    <View className="gap-1.5">
-      <View className="flex-row justify-between gap-3 px-1">
+    <View>
+      <View className="flex-row justify-between gap-3 px-1 pb-1.5">
         <Text aria-hidden size={13} weight="semibold" color="muted" className="shrink">
           {label}
         </Text>
@@ -79,15 +77,14 @@ export function TextField<Values extends FieldValues>({
           aria-label={label}
           aria-invalid={error !== undefined}
           aria-describedby={noteId}
-          placeholderTextColor={colors.muted}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
-          className={`min-w-0 flex-1 py-3 font-regular text-[16px] text-ink web:outline-none ${inputProps.multiline ? 'max-h-40 min-h-[88px]' : 'min-h-12'}`}
+          className={`min-w-0 flex-1 py-3 font-regular text-[16px] text-ink placeholder:text-muted web:outline-none ${inputProps.multiline ? 'max-h-40 min-h-[88px] web:[field-sizing:content]' : 'min-h-12'}`}
         />
         {trailing}
       </View>
       <View id={noteId} aria-live="polite" className="px-1">
         {(error ?? hint) !== undefined && (
-          <Text size={13} color={error ? 'dangerText' : 'muted'}>
+          <Text size={13} color={error ? 'dangerText' : 'muted'} className="pt-1">
             {error ?? hint}
           </Text>
         )}

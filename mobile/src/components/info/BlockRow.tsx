@@ -18,7 +18,7 @@ export function BlockRow({ user }: { user: User }): ReactElement {
         <IconRow
           icon="lock-open"
           label="Unblock"
-          detail="You can't message each other until you do"
+          detail="You blocked this person"
           trailing={unblock.busy && <Spinner />}
           onPress={() => unblock.run(user)}
         />

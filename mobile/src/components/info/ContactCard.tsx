@@ -28,7 +28,7 @@ export function ContactCard({ user }: { user: User }): ReactElement {
           </Text>
         )}
         {user.bio !== '' && (
-          <Text selectable size={15} className="pt-3 text-center">
+          <Text selectable size={15} className="pt-3 text-center web:text-balance">
             {user.bio}
           </Text>
         )}

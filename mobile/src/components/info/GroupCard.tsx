@@ -20,13 +20,19 @@ export function GroupCard({ chatId }: { chatId: string }): ReactElement | null {
   const rename = useSheet();
   if (!group) return null;
 
-  const avatar = <ChatAvatar chat={group} size={96} />;
+  const hasPhoto = group.photoUrl !== null;
+  // A cluster of members is square, so it is drawn smaller to fit the disc and clear the badge.
+  const avatar = (
+    <View className="size-24 items-center justify-center rounded-full bg-tint">
+      <ChatAvatar chat={group} size={hasPhoto ? 96 : 70} />
+    </View>
+  );
 
   return (
     <View className="pt-6">
       {amAdmin ? (
         <PhotoField
-          hasPhoto={group.photoUrl !== null}
+          hasPhoto={hasPhoto}
           onChange={(photoUrl) => commands.changeGroup(chatId, { photoUrl })}
         >
           {avatar}

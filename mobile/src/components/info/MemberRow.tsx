@@ -11,7 +11,7 @@ export function MemberRow({ chatId, member }: { chatId: string; member: Member }
   const actions = useSheet();
 
   const badge = isAdmin && (
-    <View className="rounded-full bg-tint px-2.5 py-1">
+    <View className="rounded-full bg-well px-2.5 py-1">
       <Text size={12} weight="semibold" color="accentText">
         Admin
       </Text>

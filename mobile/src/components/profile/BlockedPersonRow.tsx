@@ -16,7 +16,7 @@ export function BlockedPersonRow({ user }: { user: User }): ReactElement {
       feedback="dim"
       disabled={busy}
       onPress={() => run(user)}
-      className="min-h-11 min-w-[88px] items-center justify-center rounded-full bg-tint px-4"
+      className="min-h-11 min-w-[88px] items-center justify-center rounded-full bg-well px-4"
     >
       {busy ? (
         <Spinner />

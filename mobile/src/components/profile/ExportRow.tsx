@@ -1,4 +1,4 @@
-import { lightFormat } from 'date-fns';
+import { lightFormat } from 'date-fns/lightFormat';
 import type { ReactElement } from 'react';
 import { IconRow } from '@/components/ui/IconRow';
 import { Spinner } from '@/components/ui/Spinner';

@@ -12,6 +12,7 @@ interface ConfirmSheetProps {
   confirmLabel: string;
   variant?: 'danger' | 'primary';
   disabled?: boolean;
+  hasTypedText?: boolean;
   /** The sheet closes when this resolves, and shows the reason when it rejects. */
   onConfirm: () => Promise<unknown>;
   onClose: () => void;
@@ -25,6 +26,7 @@ export function ConfirmSheet({
   confirmLabel,
   variant = 'danger',
   disabled = false,
+  hasTypedText,
   onConfirm,
   onClose,
   children,
@@ -36,13 +38,14 @@ export function ConfirmSheet({
   }
 
   return (
-    <Sheet label={title} title={title} onClose={onClose}>
+    <Sheet
+      label={title}
+      title={title}
+      message={message}
+      hasTypedText={hasTypedText}
+      onClose={onClose}
+    >
       <View className="gap-4 px-5">
-        {message !== undefined && (
-          <Text size={15} color="muted" className="text-center">
-            {message}
-          </Text>
-        )}
         {children?.(confirm)}
         {error && (
           <Text role="alert" size={14} color="dangerText" className="text-center">

@@ -1,9 +1,8 @@
 import { FOREVER } from '@linnet/protocol';
-import { milliseconds } from 'date-fns';
+import { milliseconds } from 'date-fns/milliseconds';
 import type { ReactElement } from 'react';
 import type { IconName } from '@/components/ui/Icon';
 import { IconRow } from '@/components/ui/IconRow';
-import { Text } from '@/components/ui/Text';
 import { Sheet } from './Sheet';
 
 const choices: { label: string; icon: IconName; until: () => number }[] = [
@@ -20,10 +19,12 @@ interface MuteSheetProps {
 
 export function MuteSheet({ onMute, onClose }: MuteSheetProps): ReactElement {
   return (
-    <Sheet label="Mute" title="Mute this chat" onClose={onClose}>
-      <Text size={15} color="muted" className="px-5 pb-3 text-center">
-        Messages still arrive, without alerts. Nobody is told.
-      </Text>
+    <Sheet
+      label="Mute"
+      title="Mute this chat"
+      message="Messages still arrive, without alerts. Nobody is told."
+      onClose={onClose}
+    >
       {choices.map(({ label, icon, until }) => (
         <IconRow
           key={label}

@@ -17,13 +17,15 @@ interface RenameGroupSheetProps {
 export function RenameGroupSheet({ chatId, title, onClose }: RenameGroupSheetProps): ReactElement {
   const { commands } = useAccount();
   const form = useForm({ resolver, mode: 'onChange', defaultValues: { title } });
+  const { isDirty, isValid } = form.formState;
 
   return (
     <ConfirmSheet
       title="Rename this group"
       confirmLabel="Save"
       variant="primary"
-      disabled={!form.formState.isValid}
+      disabled={!isDirty || !isValid}
+      hasTypedText={isDirty}
       onConfirm={form.handleSubmit((change) => commands.changeGroup(chatId, change))}
       onClose={onClose}
     >

@@ -30,6 +30,7 @@ export function ReportSheet({ user, messageId, onClose }: ReportSheetProps): Rea
       message={`Your report goes to the people who run this service. ${user.displayName} isn't told.`}
       confirmLabel="Report"
       disabled={!form.formState.isValid}
+      hasTypedText={form.formState.isDirty}
       onConfirm={report}
       onClose={onClose}
     >

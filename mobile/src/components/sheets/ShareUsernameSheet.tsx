@@ -23,11 +23,13 @@ export function ShareUsernameSheet({ onClose }: { onClose: () => void }): ReactE
   });
 
   return (
-    <Sheet label="Share my username" title={`@${username}`} onClose={onClose}>
+    <Sheet
+      label="Share my username"
+      title={`@${username}`}
+      message="Anyone who scans this code or opens the link can write to you."
+      onClose={onClose}
+    >
       <View className="gap-4 px-5">
-        <Text size={15} color="muted" className="text-center">
-          Anyone who scans this code or opens the link can write to you.
-        </Text>
         <View
           accessible
           role="img"

@@ -1,14 +1,9 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-  type BottomSheetBackgroundProps,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useLayoutEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/components/ui/Text';
+import { Background, DismissingScrim, Handle, Layer, Scrim, unannounced } from './sheetParts';
 import { useDialog } from './useDialog';
 
 const GAP_ABOVE = 24;
@@ -18,6 +13,10 @@ interface SheetProps {
   /** What a screen reader calls the sheet. */
   label: string;
   title?: string;
+  /** A line under the title. */
+  message?: string;
+  /** Keeps a stray tap or swipe from closing the sheet and losing the text. */
+  hasTypedText?: boolean;
   /** With a fixed height the children bring their own list; without, the sheet fits and scrolls them. */
   height?: `${number}%`;
   onClose: () => void;
@@ -25,7 +24,15 @@ interface SheetProps {
 }
 
 /** A bottom sheet that is open for as long as it is mounted. */
-export function Sheet({ label, title, height, onClose, children }: SheetProps): ReactElement {
+export function Sheet({
+  label,
+  title,
+  message,
+  hasTypedText = false,
+  height,
+  onClose,
+  children,
+}: SheetProps): ReactElement {
   const modal = useRef<BottomSheetModal>(null);
   const dialog = useDialog(onClose);
   const insets = useSafeAreaInsets();
@@ -39,9 +46,16 @@ export function Sheet({ label, title, height, onClose, children }: SheetProps): 
   }, []);
 
   const heading = title !== undefined && (
-    <Text role="heading" size={18} weight="bold" className="px-5 pb-2 text-center">
-      {title}
-    </Text>
+    <View className="gap-1.5 px-5 pb-3.5">
+      <Text role="heading" size={18} weight="bold" className="text-center">
+        {title}
+      </Text>
+      {message !== undefined && (
+        <Text size={15} color="muted" className="text-center web:text-balance">
+          {message}
+        </Text>
+      )}
+    </View>
   );
 
   return (
@@ -55,12 +69,12 @@ export function Sheet({ label, title, height, onClose, children }: SheetProps): 
       stackBehavior="push"
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
-      backdropComponent={Backdrop}
+      enablePanDownToClose={!hasTypedText}
+      containerComponent={Layer}
+      backdropComponent={hasTypedText ? Scrim : DismissingScrim}
       backgroundComponent={Background}
       handleComponent={Handle}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
+      {...unannounced}
     >
       <View {...dialog} aria-label={label} className="flex-1 web:outline-none">
         {height === undefined ? (
@@ -79,30 +93,5 @@ export function Sheet({ label, title, height, onClose, children }: SheetProps): 
         )}
       </View>
     </BottomSheetModal>
-  );
-}
-
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      accessibilityLabel="Dismiss"
-      accessibilityHint="Closes the sheet"
-    />
-  );
-}
-
-// The library's own background and handle both announce themselves as sliders.
-function Background({ style }: BottomSheetBackgroundProps): ReactElement {
-  return <View style={style} className="pointer-events-none rounded-t-[20px] bg-panel" />;
-}
-
-function Handle(): ReactElement {
-  return (
-    <View className="items-center pb-3 pt-2.5">
-      <View className="h-1 w-9 rounded-full bg-muted opacity-40" />
-    </View>
   );
 }

@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useState, type Ref } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useEffectEvent, useState, type Ref } from 'react';
 import { BackHandler, Platform, type View, type ViewProps } from 'react-native';
 import { holdFocus } from './holdFocus';
 
@@ -6,6 +7,10 @@ import { holdFocus } from './holdFocus';
 export function useDialog(onClose: () => void): ViewProps & { ref: Ref<View> } {
   const [view, setView] = useState<View | null>(null);
   const close = useEffectEvent(onClose);
+  const screen = use(NavigationContext);
+
+  // A link, a notification or a browser's Back button can change the screen under the dialog.
+  useEffect(() => screen?.addListener('blur', () => close()), [screen]);
 
   useEffect(() => {
     if (Platform.OS === 'web') {
