@@ -16,7 +16,7 @@ const defaults = {
   // Anyone who reaches the dev API can sign in as anyone.
   HOST: '127.0.0.1',
   WEB_PORT: '8081',
-  MEDIA_DIR: join(__dirname, '../../.data/dev-media'),
+  MEDIA_DIR: join(import.meta.dirname, '../../.data/dev-media'),
   WORKERS: '1',
   TOKEN_SECRET: 'a secret for development, and for nothing else',
   LOG_LEVEL: 'warn',
@@ -38,5 +38,5 @@ export async function prepareDevParts(settings: DevSettings): Promise<ServerPart
 }
 
 export async function startDevServer(settings: DevSettings = readDevSettings()): Promise<Running> {
-  return launch(join(__dirname, 'worker.ts'), await prepareDevParts(settings));
+  return launch(join(import.meta.dirname, 'worker.ts'), await prepareDevParts(settings));
 }
