@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { listen, stopListening } from '@linnet/server/process/listen';
 import { retry } from 'es-toolkit';
@@ -27,9 +28,9 @@ export function startExpo(port: number, apiPort: string): Expo {
   const url = `http://localhost:${port}`;
   const expo = spawn(
     process.execPath,
-    [require.resolve('expo/bin/cli'), 'start', '--port', String(port)],
+    [createRequire(import.meta.url).resolve('expo/bin/cli'), 'start', '--port', String(port)],
     {
-      cwd: join(__dirname, '..'),
+      cwd: join(import.meta.dirname, '..'),
       stdio: 'inherit',
       env: {
         EXPO_NO_TELEMETRY: '1',

@@ -6,16 +6,17 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
-import type { SecretStore } from '@/services/services';
-import { saveSignIn } from '@/sync/savedSignIn';
 import { signIn, type Client } from '../../support/client';
 import { startTestServer, type TestServer } from '../../support/server';
 
-/** A running `npm run dev`, to test in place of dev/'s export. */
-const APP_URL = process.env.APP_URL;
-const devExport = fileURLToPath(new URL('../../../dev/dist', import.meta.url));
+export const inRepository = (path: string) =>
+  fileURLToPath(new URL(`../../../${path}`, import.meta.url));
 
 interface Fixtures {
+  /** APP_URL: a running `npm run dev`, to test in place of dev/'s export. */
+  appUrl: string | null;
+  /** The web export that the server serves. */
+  appFolder: string;
   /** The real server, on a database of this test's own. */
   server: TestServer;
   /** Signs people up through the API, not yet connected. "Ana Lima" gets the username "ana". */
@@ -52,12 +53,14 @@ async function signUp(serverUrl: string, displayName: string) {
 }
 
 export const test = base.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-  async server({}, provide) {
+  appUrl: [process.env.APP_URL ?? null, { option: true }],
+  appFolder: ['dev/dist', { option: true }],
+
+  async server({ appUrl, appFolder }, provide) {
     const server = await startTestServer(
-      APP_URL
-        ? { appOrigins: [APP_URL] }
-        : { webApp: { folder: devExport, googleClientId: 'unused' } },
+      appUrl
+        ? { appOrigins: [appUrl] }
+        : { webApp: { folder: inRepository(appFolder), googleClientId: 'web-client' } },
     );
     await provide(server);
     await server.close();
@@ -69,11 +72,11 @@ export const test = base.extend<Fixtures>({
     await provide(signUpAll as Fixtures['people']);
   },
 
-  async newDevice({ browser, server }, provide) {
+  async newDevice({ appUrl, browser, server }, provide) {
     const devices: BrowserContext[] = [];
     const uncaught: Error[] = [];
     await provide(async (options) => {
-      const device = await browser.newContext({ baseURL: APP_URL ?? server.url, ...options });
+      const device = await browser.newContext({ baseURL: appUrl ?? server.url, ...options });
       devices.push(device);
       device.on('weberror', (fault) => uncaught.push(fault.error()));
       await device.addInitScript(storeOnFirstLoad, ['dev/serverUrl', server.url] as const);
@@ -87,9 +90,8 @@ export const test = base.extend<Fixtures>({
     await provide(async (person, path = '/', options) => {
       const page = await newDevice(options);
       const { token, refreshToken, me } = await person.otherDevice();
-      const setItem = async (...item: Item) =>
-        void (await page.addInitScript(storeOnFirstLoad, item));
-      await saveSignIn({ setItem } as SecretStore, { token, refreshToken, user: me });
+      const session = JSON.stringify({ token, refreshToken, user: me });
+      await page.addInitScript(storeOnFirstLoad, ['linnet.session.v1', session] as const);
       await page.goto(path);
       return page;
     });

@@ -1,1 +1,2 @@
+/* global __dirname */
 module.exports = require('@linnet/mobile/createMetroConfig')(__dirname);
