@@ -1,4 +1,6 @@
-import { set, subDays, subMinutes } from 'date-fns';
+import { set } from 'date-fns/set';
+import { subDays } from 'date-fns/subDays';
+import { subMinutes } from 'date-fns/subMinutes';
 import type { SampleName } from './people';
 import { samplePhotos } from './photos';
 
