@@ -12,7 +12,7 @@ import { useReading } from '@/hooks/useReading';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactElement {
-  const { chatId, at } = route.params;
+  const { chatId } = route.params;
   const controls = useMemo(() => createControls(chatId), [chatId]);
   const insets = useSafeAreaInsets();
 
@@ -28,7 +28,7 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>): Reac
           keyboardVerticalOffset={-insets.bottom}
           style={{ flex: 1 }}
         >
-          <History key={at} at={at} />
+          <History opening={route.params} />
           <ComposerPanel />
         </KeyboardAvoidingView>
         <MessageOverlay />

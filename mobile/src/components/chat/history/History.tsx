@@ -9,22 +9,32 @@ import { showWaiting } from '../shownMessage';
 import { usePeerId } from '../usePeer';
 import { MessageList } from './MessageList';
 import { buildRows } from './rows';
+import { useLanding, type Opening } from './useLanding';
 
-/** `at` is the `serverAt` of the message to open at. */
-export function History({ at }: { at: number | undefined }): ReactElement {
+export function History({ opening }: { opening: Opening }): ReactElement {
   const { chatId } = useControls();
   const { uid: myUid } = useAccount();
   const inGroup = usePeerId(chatId) === null;
-  const conversation = useConversation(chatId, at);
+  const conversation = useConversation(chatId, opening.at);
   const { messages, pending, hasOlder, unreadAfter, status } = conversation;
+  const { jumps, ...landing } = useLanding(conversation, opening);
 
   const rows = useMemo(() => {
     const waiting = pending.map((item) => showWaiting(item, myUid));
     return buildRows([...messages, ...waiting], { myUid, inGroup, hasOlder, unreadAfter });
   }, [messages, pending, myUid, inGroup, hasOlder, unreadAfter]);
 
-  if (status === 'loading') return <LoadingState />;
-  if (rows.length > 0) return <MessageList conversation={conversation} rows={rows} at={at} />;
+  if (status === 'loading' && pending.length === 0) return <LoadingState />;
+  if (rows.length > 0) {
+    return (
+      <MessageList
+        key={`${status}/${jumps}`}
+        conversation={conversation}
+        rows={rows}
+        {...landing}
+      />
+    );
+  }
   if (status === 'error') {
     return <ErrorState error={conversation.error} onRetry={conversation.retry} />;
   }

@@ -1,30 +1,44 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useImperativeHandle, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
+import { useAccount } from '@/hooks/useAccount';
 import type { Conversation } from '@/hooks/useConversation';
+import { useControls } from '../controls';
 import { HistoryRow } from './HistoryRow';
 import { JumpToLatest } from './JumpToLatest';
 import { MoreMessages } from './MoreMessages';
 import type { Row } from './rows';
 import { TypingDots } from './TypingDots';
-import { useLanding, type Place } from './useLanding';
+import { useFollowing } from './useFollowing';
+import type { Destination, Place } from './useLanding';
 
-/** In screens: how early the next page loads, and how near its end the list follows new messages. */
+/** How many screens from an end the next page starts to load. */
 const LOAD_AHEAD = 1.5;
-const FOLLOW_WITHIN = 0.1;
+/** As on phones. In a browser FlashList would draw twice as far, at every opening. */
+const DRAW_AHEAD = 250;
+const FROM_BOTTOM = { startRenderingFromBottom: true };
 
 const keyOf = ({ kind, message }: Row): string => `${kind}/${message.id}`;
-const kindOf = ({ kind }: Row): string => kind;
 
 interface Props {
   conversation: Conversation;
   rows: Row[];
-  at: number | undefined;
+  place: Place;
+  jump: (place: Destination) => void;
 }
 
-export function MessageList({ conversation, rows, at }: Props): ReactElement {
+export function MessageList({ conversation, rows, place, jump }: Props): ReactElement {
   const { hasOlder, hasNewer, loadOlder, loadNewer, loading, error, retry } = conversation;
-  const { place, jumps, scrolledUp, onScroll } = useLanding(conversation, at ?? 'unread');
+  const { uid } = useAccount();
+  const firstIndex = indexOf(place, rows);
+  const { scrolledUp, listProps } = useFollowing(firstIndex === undefined && !hasNewer, hasNewer);
+
+  useImperativeHandle(useControls().history, () => ({
+    jumpTo: jump,
+    jumpToLatest() {
+      if (scrolledUp) jump('latest');
+    },
+  }));
 
   const renderRow = useCallback(
     ({ item }: { item: Row }) => <HistoryRow {...item} sought={item.message.serverAt === place} />,
@@ -34,21 +48,16 @@ export function MessageList({ conversation, rows, at }: Props): ReactElement {
   return (
     <View className="flex-1 border-t border-line">
       <FlashList
-        key={jumps}
+        {...listProps}
         role="region"
         aria-label="Messages"
         data={rows}
+        drawDistance={DRAW_AHEAD}
         renderItem={renderRow}
         keyExtractor={keyOf}
-        getItemType={kindOf}
+        getItemType={({ kind, message }) => `${kind}/${message.senderId === uid}`}
         initialScrollIndex={indexOf(place, rows)}
-        maintainVisibleContentPosition={{
-          startRenderingFromBottom: true,
-          autoscrollToBottomThreshold: hasNewer ? undefined : FOLLOW_WITHIN,
-          // Halfway through an animation the list is not at its end, and would stop following.
-          animateAutoScrollToBottom: false,
-        }}
-        onScroll={onScroll}
+        maintainVisibleContentPosition={FROM_BOTTOM}
         // An end is reported only once, so not while a load would make it go unheard.
         onStartReached={loading ? undefined : loadOlder}
         onStartReachedThreshold={LOAD_AHEAD}
@@ -66,8 +75,8 @@ export function MessageList({ conversation, rows, at }: Props): ReactElement {
   );
 }
 
-/** Undefined leaves the list to start from its end. */
+/** The first of that message's rows, so its headings show. Undefined stands for the list's end. */
 function indexOf(place: Place, rows: Row[]): number | undefined {
-  const index = rows.findIndex(({ kind, message }) => kind === place || message.serverAt === place);
-  return index < 0 ? undefined : index;
+  const target = rows.find(({ kind, message }) => kind === place || message.serverAt === place);
+  return target && rows.findIndex(({ message }) => message === target.message);
 }

@@ -40,6 +40,11 @@ it('puts one divider above the first unread message', () => {
   expect(outline(messages, { unreadAfter: at(1, 9) }).join(' ')).toBe('[day] a [unread] b c');
 });
 
+it('does not count your own messages as unread', () => {
+  const messages = [said('me', 'a', at(1, 9)), said('ana', 'b', at(1, 10))];
+  expect(outline(messages, { unreadAfter: 0 }).join(' ')).toBe('[day] a [unread] b');
+});
+
 it('only adds rows at the top when an older page arrives', () => {
   const messages = ['a', 'b', 'c'].map((text, minute) => said('ana', text, at(1, 9, minute)));
   const before = outline(messages.slice(1), { inGroup: true, hasOlder: true });

@@ -27,13 +27,14 @@ export function buildRows(
   messages: readonly ShownMessage[],
   { myUid, inGroup, hasOlder, unreadAfter }: Layout,
 ): Row[] {
-  const isNew = (message?: ShownMessage): boolean =>
-    unreadAfter !== null && (message?.serverAt ?? 0) > unreadAfter;
+  const firstUnread = messages.find(
+    ({ senderId, serverAt = 0 }) => senderId !== myUid && serverAt > (unreadAfter ?? Infinity),
+  );
 
   return messages.flatMap((message, index) => {
     const previous = messages[index - 1];
     const next = messages[index + 1];
-    const startsUnread = isNew(message) && !isNew(previous);
+    const startsUnread = message === firstUnread;
     const startsRun = startsUnread || !previous || !continuesRun(previous, message);
     const endsRun = next !== undefined && !continuesRun(message, next);
 

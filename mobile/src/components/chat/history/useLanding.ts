@@ -1,15 +1,15 @@
-import { useImperativeHandle, useState } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { useEffect, useState } from 'react';
+import { useAction } from '@/hooks/useAction';
 import type { Conversation } from '@/hooks/useConversation';
-import { errorText } from '@/services/errors';
-import { showToast } from '@/stores/toast';
-import { useControls } from '../controls';
-
-/** How far above its end the list counts as scrolled up. */
-const AWAY = 60;
 
 /** Where the list starts: at a `serverAt`, at the unread divider if there is one, or at its end. */
 export type Place = number | 'unread' | 'latest';
+export type Destination = Exclude<Place, 'unread'>;
+
+/** A new object each time the Conversation is navigated to, even with the same `at`. */
+export interface Opening {
+  at?: number;
+}
 
 interface Landing {
   place: Place;
@@ -18,37 +18,23 @@ interface Landing {
    * were never measured, or that belong to another stretch of history.
    */
   jumps: number;
-  scrolledUp: boolean;
-  onScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void;
+  jump: (place: Destination) => void;
 }
 
-export function useLanding(conversation: Conversation, firstPlace: Place): Landing {
-  const { history } = useControls();
-  const [landing, setLanding] = useState({ place: firstPlace, jumps: 0 });
-  const [aboveEnd, setAboveEnd] = useState(false);
-  const scrolledUp = aboveEnd || conversation.hasNewer;
+export function useLanding(conversation: Conversation, opening: Opening): Landing {
+  const [landing, setLanding] = useState<Omit<Landing, 'jump'>>({
+    place: opening.at ?? 'unread',
+    jumps: 0,
+  });
 
-  function jump(serverAt: number, place: Place): void {
-    conversation.jumpTo(serverAt).then(
-      () => {
-        setAboveEnd(false);
-        setLanding(({ jumps }) => ({ place, jumps: jumps + 1 }));
-      },
-      (error: unknown) => showToast(errorText(error)),
-    );
-  }
+  const { run: jump } = useAction(async (place: Destination) => {
+    await conversation.jumpTo(place === 'latest' ? Infinity : place);
+    setLanding(({ jumps }) => ({ place, jumps: jumps + 1 }));
+  });
 
-  useImperativeHandle(history, () => ({
-    jumpTo: (serverAt) => jump(serverAt, serverAt),
-    jumpToLatest() {
-      if (scrolledUp) jump(Infinity, 'latest');
-    },
-  }));
+  useEffect(() => {
+    if (opening.at !== undefined) jump(opening.at);
+  }, [opening, jump]);
 
-  return {
-    ...landing,
-    scrolledUp,
-    onScroll: ({ nativeEvent: { contentSize, contentOffset, layoutMeasurement } }) =>
-      setAboveEnd(contentSize.height - contentOffset.y - layoutMeasurement.height > AWAY),
-  };
+  return { ...landing, jump };
 }

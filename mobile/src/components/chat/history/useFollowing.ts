@@ -1,0 +1,46 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type RefObject } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent, ScrollViewProps } from 'react-native';
+import type { Row } from './rows';
+
+/** This close to its end, the list is at its end. */
+const SLACK = 8;
+
+interface Following {
+  scrolledUp: boolean;
+  listProps: Pick<ScrollViewProps, 'onScroll' | 'onContentSizeChange' | 'onLayout'> & {
+    ref: RefObject<FlashListRef<Row> | null>;
+  };
+}
+
+/**
+ * Holds the list at the latest message until the person scrolls away. FlashList's own autoscroll
+ * goes by distance alone, and so lets go when messages come faster than it scrolls.
+ */
+export function useFollowing(startsAtEnd: boolean, hasNewer: boolean): Following {
+  const list = useRef<FlashListRef<Row>>(null);
+  const following = useRef(startsAtEnd);
+  const previous = useRef({ offset: 0, end: 0 });
+  const [scrolledUp, setScrolledUp] = useState(false);
+
+  function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const offset = nativeEvent.contentOffset.y;
+    const end = nativeEvent.contentSize.height - nativeEvent.layoutMeasurement.height;
+    // When sizes change the list moves by itself.
+    const byHand = end === previous.current.end && offset < previous.current.offset;
+    previous.current = { offset, end };
+
+    if (end - offset <= SLACK) following.current = !hasNewer;
+    else if (byHand) following.current = false;
+    setScrolledUp(!following.current);
+  }
+
+  function follow(): void {
+    if (following.current) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }
+
+  return {
+    scrolledUp: scrolledUp || hasNewer,
+    listProps: { ref: list, onScroll, onContentSizeChange: follow, onLayout: follow },
+  };
+}
