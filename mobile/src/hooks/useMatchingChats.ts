@@ -1,21 +1,19 @@
-import { directPeerId } from '@linnet/protocol';
+import { directPeerId, type Chat } from '@linnet/protocol';
 import { useMemo } from 'react';
 import { matches } from '@/wording/highlight';
 import { useAccount } from './useAccount';
-import { useChatList } from './useChatList';
+import { useCached } from './useCached';
 
 /** The ids of the chats whose title, or whose other person's name or username, matches. */
 export function useMatchingChats(query: string): string[] {
   const { uid, cache } = useAccount();
-  const { chatIds } = useChatList();
+  const chats = useCached(cache.chats);
 
-  return useMemo(
-    () =>
-      chatIds.filter((chatId) => {
-        const peer = cache.user(directPeerId(chatId, uid) ?? '');
-        const names = [cache.chat(chatId)?.title, peer?.displayName, peer?.username];
-        return matches(names.join(' '), query);
-      }),
-    [chatIds, cache, uid, query],
-  );
+  return useMemo(() => {
+    function isMatch({ id, title }: Chat): boolean {
+      const peer = cache.user(directPeerId(id, uid) ?? '');
+      return matches([title, peer?.displayName, peer?.username].join(' '), query);
+    }
+    return (chats ?? []).filter(isMatch).map(({ id }) => id);
+  }, [chats, cache, uid, query]);
 }

@@ -7,6 +7,11 @@ export function useUnreadBadge(): void {
   const { notifier } = useServices();
   const unread = useUnreadTotal();
 
-  useEffect(() => void notifier.setBadge(unread), [notifier, unread]);
+  useEffect(() => {
+    void notifier.setBadge(unread);
+    // Once all is read, here or on another device, the notifications are stale.
+    if (unread === 0) void notifier.dismissAll();
+  }, [notifier, unread]);
+
   useEffect(() => () => void notifier.setBadge(0), [notifier]);
 }
