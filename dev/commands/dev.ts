@@ -9,7 +9,7 @@ function welcome(appUrl: string, api: SampleApi, host: string): string {
       ? 'scan the QR code with Expo Go. Anyone on this network can sign in as anyone.'
       : 'start with `HOST=0.0.0.0 npm run dev`, and scan the QR code with Expo Go.';
   return `
-  Linnet is running. Open ${appUrl} (the first load takes a minute).
+  Linnet is running. Open ${appUrl}
 
   Each browser tab is its own device. Sign in as a sample person, or with any email.
   On your own? Write to @${api.answerer}, who reads, types and answers.
@@ -23,6 +23,7 @@ runUntilStopped(async () => {
   const settings = readDevSettings();
   await requireFreeWebPort(settings.WEB_PORT);
   const api = await startSampleApi(settings);
+  console.log('Bundling the app, which takes a minute the first time…');
   const expo = startExpo(settings.WEB_PORT, new URL(api.url).port);
   void expo.ready.then(() => console.log(welcome(expo.url, api, settings.HOST)));
 

@@ -4,7 +4,7 @@ import { createServer } from 'node:http';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { listen, stopListening } from '@linnet/server/process/listen';
-import { retry } from 'es-toolkit';
+import { noop, retry } from 'es-toolkit';
 
 /** Expo would offer another port, which the API does not know to allow. */
 export async function requireFreeWebPort(port: number): Promise<void> {
@@ -16,9 +16,17 @@ export async function requireFreeWebPort(port: number): Promise<void> {
   }
 }
 
+/** Metro bundles on first request. Asking now spares the first visitor a minute of blank page. */
+async function bundleWebApp(url: string): Promise<void> {
+  const page = await retry(async () => (await fetch(url)).text(), { delay: 250 });
+  const script = /<script src="(.+?)"/.exec(page)?.[1];
+  // Expo itself reports a bundle that fails.
+  if (script) await fetch(url + script, { method: 'HEAD' }).catch(noop);
+}
+
 interface Expo {
   url: string;
-  ready: Promise<unknown>;
+  ready: Promise<void>;
   exitCode: Promise<number>;
   stop(): void;
 }
@@ -44,7 +52,7 @@ export function startExpo(port: number, apiPort: string): Expo {
   process.once('exit', stop);
   return {
     url,
-    ready: retry(() => fetch(`${url}/status`), { delay: 250 }),
+    ready: bundleWebApp(url),
     exitCode: once(expo, 'exit').then(() => expo.exitCode ?? 0),
     stop,
   };
