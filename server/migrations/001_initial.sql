@@ -79,6 +79,9 @@ create table messages (
   kind text not null,
   text text not null,
   search_text text collate "C" not null,
+  -- Null when it is too long for an index.
+  short_search_text text collate "C"
+    generated always as (case when octet_length(search_text) <= 2000 then search_text end) stored,
   event jsonb,
   reply_to_id uuid,
   photo_url text,
@@ -87,19 +90,21 @@ create table messages (
   edited_at bigint,
   unsent boolean,
   reactions jsonb,
-  primary key (chat_id, server_at)
-);
+  -- A chat's rows lie scattered among everyone else's, but its index entries lie together. So the
+  -- index holds all that searching and counting need, and early vacuums let it answer alone.
+  primary key (chat_id, server_at) include (sender_id, kind, unsent, short_search_text)
+) with (autovacuum_vacuum_insert_scale_factor = 0.01);
 create index on messages (chat_id, changed_at) where changed_at > server_at;
 
 -- Each rise of a member's mark, so that Message Info can tell when it passed a message.
+-- No foreign key, for the same reason as in `messages`.
 create table receipt_advances (
   chat_id text collate "C" not null,
   uid uuid not null,
   mark text collate "C" not null,
   up_to bigint not null,
   advanced_at bigint not null,
-  primary key (chat_id, uid, mark, up_to),
-  foreign key (chat_id, uid) references members on delete cascade
+  primary key (chat_id, uid, mark, up_to)
 );
 
 create table photos (

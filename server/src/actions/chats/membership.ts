@@ -39,6 +39,7 @@ export async function dropMember(
   uid: string,
 ): Promise<void> {
   tx.write(sql`delete from members where chat_id = ${chat.id} and uid = ${uid}`);
+  tx.write(sql`delete from receipt_advances where chat_id = ${chat.id} and uid = ${uid}`);
   tx.write(sql`insert into former_members values (${chat.id}, ${uid})`);
   chat.memberIds = chat.memberIds.filter((memberId) => memberId !== uid);
 

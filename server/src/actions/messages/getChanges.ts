@@ -1,9 +1,10 @@
-import type { ChangesReply } from '@linnet/protocol';
-import sql from 'sql-template-tag';
+import type { ChangesReply, Message } from '@linnet/protocol';
+import { sortBy, unionBy } from 'es-toolkit';
+import sql, { type Sql } from 'sql-template-tag';
 import type { Context } from '../../context';
 import { loadChat } from '../chats/chatRecords';
 import { readAsMember } from '../chats/guard';
-import { loadMessages, mentionedIn } from './messageRecords';
+import { loadMessages, mentionedIn, wasRevisedSql } from './messageRecords';
 
 /** Past this many, starting again from the newest page is less work for the device. */
 const MAX_CHANGES = 200;
@@ -20,11 +21,16 @@ export function getChanges(
     // A device is ahead of the clock only if the database was restored from a backup.
     if (after < erasedAt || after > changedAt) return { reset: true };
 
-    const sentSince = sql`server_at > ${after}`;
-    const revisedSince = sql`changed_at > server_at and changed_at > ${after}`;
-    const messages = await loadMessages(
-      db,
-      sql`chat_id = ${chatId} and (${sentSince} or ${revisedSince}) limit ${MAX_CHANGES + 1}`,
+    // Asked apart, so that each stops at its limit however far behind the device is.
+    const load = (which: Sql): Promise<Message[]> =>
+      loadMessages(db, sql`chat_id = ${chatId} and ${which} limit ${MAX_CHANGES + 1}`);
+    const [revised, sent] = await Promise.all([
+      load(sql`${wasRevisedSql} and changed_at > ${after} order by changed_at`),
+      load(sql`server_at > ${after} order by server_at`),
+    ]);
+    const messages = sortBy(
+      unionBy(revised, sent, ({ id }) => id),
+      ['serverAt'],
     );
     if (messages.length > MAX_CHANGES) return { reset: true };
 

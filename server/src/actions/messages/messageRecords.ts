@@ -22,6 +22,19 @@ export const messageRecordSql = sql`
     where id = messages.reply_to_id and chat_id = messages.chat_id
       and server_at < messages.server_at))`;
 
+/** Edited, unsent or reacted to. These few messages have an index of their own. */
+export const wasRevisedSql = sql`changed_at > server_at`;
+
+/** Picks them out in the index, so that what others wrote in these chats is never read. */
+export function writtenBySql(uid: string, chatIds: string[]): Sql {
+  return sql`(chat_id, server_at) in (
+    select chat_id, server_at from messages where chat_id = any(${chatIds}) and sender_id = ${uid})`;
+}
+
+export function reactedToBySql(uid: string, chatIds: string[]): Sql {
+  return sql`chat_id = any(${chatIds}) and ${wasRevisedSql} and reactions ? ${uid}`;
+}
+
 export function toMessage({ message, original }: MessageRecord): Message {
   return original ? { ...message, replyTo: quoteOf(original) } : message;
 }

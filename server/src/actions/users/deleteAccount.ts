@@ -9,6 +9,7 @@ import { advanceClock } from '../chats/clock';
 import { lockChats, type ChatState } from '../chats/guard';
 import { dropMember } from '../chats/membership';
 import { discardPhotos } from '../media/discardPhotos';
+import { reactedToBySql, writtenBySql } from '../messages/messageRecords';
 import { holdPresence } from '../presence/recordConnections';
 import { holdAccount } from './holdPeople';
 import { announceUser } from './userRecords';
@@ -47,11 +48,10 @@ function eraseProfile(tx: Transaction, uid: string): void {
 }
 
 function eraseMessages(tx: Transaction, uid: string, chatIds: string[]): void {
-  tx.write(sql`
-    delete from messages where chat_id = any(${chatIds}) and sender_id = ${uid} and kind = 'text'`);
+  tx.write(sql`delete from messages where ${writtenBySql(uid, chatIds)} and kind = 'text'`);
   tx.write(sql`
     update messages set reactions = nullif(reactions - ${uid}::text, '{}')
-    where chat_id = any(${chatIds}) and reactions ? ${uid}`);
+    where ${reactedToBySql(uid, chatIds)}`);
 }
 
 /** Leaves the chat, and tells its members' devices that their copy of it is out of date. */

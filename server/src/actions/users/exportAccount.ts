@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import type { Context } from '../../context';
 import { findEveryChatOf } from '../chats/acquaintances';
+import { reactedToBySql, writtenBySql } from '../messages/messageRecords';
 import { getMe } from './getMe';
 
 /** Everything that the server holds about a person. What others wrote is theirs, and left out. */
@@ -22,11 +23,11 @@ export function exportAccount(context: Context, uid: string): Promise<object> {
         select id, chat_id as "chatId", kind, text, event, client_at as "clientAt",
           server_at as "serverAt", edited_at as "editedAt", unsent, reply_to_id as "replyToId",
           photo_url as "photoUrl"
-        from messages where chat_id = any(${chatIds}) and sender_id = ${uid}
+        from messages where ${writtenBySql(uid, chatIds)}
         order by chat_id, server_at`),
       reactions: await db.query(sql`
         select chat_id as "chatId", id as "messageId", reactions ->> ${uid}::text as emoji
-        from messages where chat_id = any(${chatIds}) and reactions ? ${uid}`),
+        from messages where ${reactedToBySql(uid, chatIds)}`),
       receipts: await db.query(sql`
         select chat_id as "chatId", mark, up_to as "upTo", advanced_at as "advancedAt"
         from receipt_advances where chat_id = any(${chatIds}) and uid = ${uid}`),
