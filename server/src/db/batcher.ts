@@ -1,10 +1,14 @@
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 
-const MAX_BATCH = 500;
+export interface Pace {
+  /** How long jobs go on gathering after a batch, in milliseconds. */
+  pause?: number;
+  maxBatch?: number;
+}
 
 /**
- * Hands jobs to `run` in order, one batch at a time. Jobs gather while a batch is in flight and for
- * `pause` ms after it, so a lone job waits for no timer.
+ * Hands jobs to `run` in order, one batch at a time. Jobs gather while a batch is in flight and in
+ * the pause after it, so a lone job waits for no timer.
  */
 export class Batcher<Job> {
   private readonly waiting: Job[] = [];
@@ -12,7 +16,7 @@ export class Batcher<Job> {
 
   constructor(
     private readonly run: (jobs: Job[]) => Promise<void>,
-    private readonly pause: number = 0,
+    private readonly pace: Pace = {},
   ) {}
 
   add(job: Job): void {
@@ -25,9 +29,12 @@ export class Batcher<Job> {
   }
 
   private async drain(): Promise<void> {
+    const { pause, maxBatch = 500 } = this.pace;
+    // Jobs that are added in one go belong in one batch.
+    await Promise.resolve();
     do {
-      await this.run(this.waiting.splice(0, MAX_BATCH));
-      await (this.pause > 0 ? sleep(this.pause) : nextTurn());
+      await this.run(this.waiting.splice(0, maxBatch));
+      await (pause ? sleep(pause) : nextTurn());
     } while (this.waiting.length > 0);
     this.draining = undefined;
   }

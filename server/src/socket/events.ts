@@ -4,12 +4,13 @@ import { ChatQueue, type BatchAction } from '../actions/chats/chatQueue';
 import { sendMessages } from '../actions/messages/sendMessages';
 import { relayTyping } from '../actions/presence/relayTyping';
 import { recordReceipts } from '../actions/receipts/recordReceipts';
+import type { Pace } from '../db/batcher';
 import type { Database } from '../db/database';
 import type { Allowance } from '../middleware/rateLimits';
 import { parse } from '../refusals';
 
-/** Nobody waits on a receipt or a typing signal, so they gather this long between batches. */
-const GATHER_MS = 50;
+/** Nobody waits on a receipt or a typing signal, so they gather into large batches. */
+const GATHERED: Pace = { pause: 50, maxBatch: 5000 };
 
 interface EventRoute {
   allowance: Allowance;
@@ -20,12 +21,12 @@ function event<Payload extends { chatId: string }, Result extends object | undef
   schema: z.ZodType<Payload>,
   action: BatchAction<Payload & { uid: string }, Result>,
   allowance: Allowance,
-  pause?: number,
+  pace?: Pace,
 ): EventRoute {
   return {
     allowance,
     createHandler(db) {
-      const queue = new ChatQueue(db, action, pause);
+      const queue = new ChatQueue(db, action, pace);
       return (uid, payload) => queue.submit({ ...parse(schema, payload), uid });
     },
   };
@@ -33,6 +34,6 @@ function event<Payload extends { chatId: string }, Result extends object | undef
 
 export const events: Record<keyof ClientEvents, EventRoute> = {
   'message:send': event(sendPayload, sendMessages, 'messages'),
-  receipt: event(receiptPayload, recordReceipts, 'signals', GATHER_MS),
-  typing: event(typingPayload, relayTyping, 'signals', GATHER_MS),
+  receipt: event(receiptPayload, recordReceipts, 'signals', GATHERED),
+  typing: event(typingPayload, relayTyping, 'signals', GATHERED),
 };

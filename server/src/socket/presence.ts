@@ -15,7 +15,7 @@ export class Presence {
   private readonly connectedIds = new Set<string>();
   /** Each person's latest change, until the database has it. */
   private readonly unrecorded = new Map<string, ConnectionChange>();
-  private readonly batcher = new Batcher<string>((uids) => this.record(uids), 20);
+  private readonly batcher = new Batcher<string>((uids) => this.record(uids), { pause: 20 });
 
   constructor(private readonly context: Context) {}
 

@@ -1,6 +1,6 @@
 import { Refusal } from '@linnet/protocol';
 import { partition } from 'es-toolkit';
-import { Batcher } from '../../db/batcher';
+import { Batcher, type Pace } from '../../db/batcher';
 import type { Database } from '../../db/database';
 import { DatabaseUnavailable } from '../../db/query';
 import type { Transaction } from '../../db/transaction';
@@ -36,10 +36,10 @@ export class ChatQueue<Job extends { chatId: string }, Result> {
   constructor(
     private readonly db: Database,
     private readonly action: BatchAction<Job, Result>,
-    pause?: number,
+    pace?: Pace,
   ) {
-    this.express = new Batcher((tickets) => this.runExpress(tickets), pause);
-    this.patient = new Batcher((tickets) => this.runPatient(tickets), pause);
+    this.express = new Batcher((tickets) => this.runExpress(tickets), pace);
+    this.patient = new Batcher((tickets) => this.runPatient(tickets), { ...pace, pause: 0 });
   }
 
   /** Resolves only after the job's transaction has committed. */

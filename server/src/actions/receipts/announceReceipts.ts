@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 import type { Transaction } from '../../db/transaction';
 import { emit } from '../notices';
 import { unreadCountSql } from './receiptSql';
-import type { Move } from './recordReceipts';
+import type { Move } from './findMoves';
 
 /**
  * Tells the movers' own devices, and those whose ticks may change. Telling every member would cost

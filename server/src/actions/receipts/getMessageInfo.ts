@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import { readAsMember } from '../chats/guard';
 import { requireMessage } from '../messages/messageRecords';
 import { requireSender, type MessageAddress } from '../messages/reviseMessage';
-import type { Mark } from './recordReceipts';
+import type { Mark } from './findMoves';
 
 export function getMessageInfo(
   context: Context,

@@ -1,23 +1,10 @@
-import type { Receipt, ReceiptPayload, Refusal } from '@linnet/protocol';
+import type { Refusal } from '@linnet/protocol';
 import sql from 'sql-template-tag';
 import type { Transaction } from '../../db/transaction';
 import { admitJobs } from '../chats/admitJobs';
 import type { LockMode } from '../chats/guard';
 import { announceReceipts } from './announceReceipts';
-import { receiptSql } from './receiptSql';
-
-export interface ReceiptClaim extends ReceiptPayload {
-  uid: string;
-}
-
-export interface Move {
-  chatId: string;
-  before: Receipt;
-  after: Receipt;
-}
-
-const marks = ['deliveredUpTo', 'readUpTo'] as const;
-export type Mark = (typeof marks)[number];
+import { findMoves, risenMarks, type Move, type ReceiptClaim } from './findMoves';
 
 export async function recordReceipts(
   tx: Transaction,
@@ -34,31 +21,6 @@ export async function recordReceipts(
     await announceReceipts(tx, moves);
   }
   return refusals;
-}
-
-/** Marks only rise, never pass the newest message, and reading implies delivery. */
-async function findMoves(tx: Transaction, claims: ReceiptClaim[]): Promise<Move[]> {
-  type Claimed = Omit<Move, 'after'> & Record<'delivered' | 'read' | 'newestAt', number>;
-  const claimed = await tx.query<Claimed>(sql`
-    select "chatId",
-      coalesce(max("deliveredUpTo"), 0) as delivered, coalesce(max("readUpTo"), 0) as read,
-      (select coalesce(max(server_at), 0) from messages where chat_id = "chatId") as "newestAt",
-      (select ${receiptSql} from members where chat_id = "chatId" and uid = claim.uid) as before
-    from json_to_recordset(${JSON.stringify(claims)})
-      as claim ("chatId" text, uid uuid, "deliveredUpTo" bigint, "readUpTo" bigint)
-    group by "chatId", uid`);
-
-  return claimed
-    .map(({ chatId, before, delivered, read, newestAt }) => {
-      const readUpTo = Math.max(before.readUpTo, Math.min(read, newestAt));
-      const deliveredUpTo = Math.max(before.deliveredUpTo, Math.min(delivered, newestAt), readUpTo);
-      return { chatId, before, after: { ...before, deliveredUpTo, readUpTo } };
-    })
-    .filter((move) => risenMarks(move).length > 0);
-}
-
-function risenMarks({ before, after }: Move): Mark[] {
-  return marks.filter((mark) => after[mark] > before[mark]);
 }
 
 function storeMoves(tx: Transaction, moves: Move[]): void {
