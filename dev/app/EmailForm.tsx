@@ -34,7 +34,7 @@ export function EmailForm({ onSubmit }: { onSubmit: (email: string) => void }): 
         value={typed}
         onChangeText={setTyped}
         onSubmitEditing={submit}
-        className="bg-field font-regular text-ink"
+        className="bg-field font-regular text-ink placeholder:text-muted"
         style={[styles.field, { borderColor: isWrong ? colors.dangerText : colors.line }]}
       />
       <Text
