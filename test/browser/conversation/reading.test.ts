@@ -17,13 +17,21 @@ async function scrollTo(page: Page, target: Locator, step: number) {
 
 test('neither an older page nor a new message moves what is being read', async ({ scene }) => {
   const { ana, ben, chatId, openChat } = scene;
-  await sendNotes(ana, chatId, 1, 120);
+  await sendNotes(ana, chatId, 1, 70);
+  await ana.send(chatId, 'A tall one\n'.repeat(20));
+  await sendNotes(ana, chatId, 72, 120);
   const page = await openChat(ana);
   const olderPage = holdRequest(page, /before=/);
   await expect(bubble(page, 'note 120')).toBeInViewport();
 
-  const reading = bubble(page, 'note 71');
+  const reading = bubble(page, 'note 72');
   await scrollTo(page, reading, -600);
+  await messageList(page).evaluate(
+    (list, by) => (list.scrollTop += by),
+    (await topOf(reading)) - 150,
+  );
+  // Most of the tall bubble is now above the screen: the hardest place to keep.
+  await reading.hover();
   const [top, height] = [await topOf(reading), await heightOfHistory(page)];
   await (await olderPage).continue();
   await expect.poll(() => heightOfHistory(page)).toBeGreaterThan(height * 1.5);

@@ -1,7 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { Platform, TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { useAccount } from '@/hooks/useAccount';
-import { useColors } from '@/theme/useTheme';
 import { useControls } from '../controls';
 
 /** What a browser reports for a key that an input method has taken. Safari gives no other sign. */
@@ -39,11 +38,10 @@ export function MessageField({ onEnter, ...input }: Props): ReactElement {
       multiline
       aria-label="Message"
       placeholder="Message"
-      placeholderTextColor={useColors().muted}
       autoFocus={onDesktop}
       onKeyPress={onDesktop ? onKeyPress : undefined}
       onBlur={() => typing.stop(chatId)}
-      className="max-h-[100px] min-h-10 rounded-[20px] border border-line bg-card px-3.5 py-2 font-regular text-[16px] leading-[22px] text-ink web:outline-none web:[field-sizing:content]"
+      className="max-h-[100px] min-h-10 rounded-[20px] border border-line bg-card px-3.5 py-2 font-regular text-[16px] leading-[22px] text-ink placeholder:text-muted web:outline-none web:[field-sizing:content]"
       {...input}
     />
   );

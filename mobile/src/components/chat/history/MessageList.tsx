@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useImperativeHandle, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useImperativeHandle, useRef, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { useAccount } from '@/hooks/useAccount';
 import type { Conversation } from '@/hooks/useConversation';
@@ -7,18 +7,17 @@ import { useControls } from '../controls';
 import { HistoryRow } from './HistoryRow';
 import { JumpToLatest } from './JumpToLatest';
 import { MoreMessages } from './MoreMessages';
-import type { Row } from './rows';
+import { keyOf, type Row } from './rows';
 import { TypingDots } from './TypingDots';
 import { useFollowing } from './useFollowing';
 import type { Destination, Place } from './useLanding';
+import { useReadingPlace } from './useReadingPlace';
 
 /** How many screens from an end the next page starts to load. */
 const LOAD_AHEAD = 1.5;
 /** As on phones. In a browser FlashList would draw twice as far, at every opening. */
 const DRAW_AHEAD = 250;
 const FROM_BOTTOM = { startRenderingFromBottom: true };
-
-const keyOf = ({ kind, message }: Row): string => `${kind}/${message.id}`;
 
 interface Props {
   conversation: Conversation;
@@ -31,7 +30,9 @@ export function MessageList({ conversation, rows, place, jump }: Props): ReactEl
   const { hasOlder, hasNewer, loadOlder, loadNewer, loading, error, retry } = conversation;
   const { uid } = useAccount();
   const firstIndex = indexOf(place, rows);
-  const { scrolledUp, listProps } = useFollowing(firstIndex === undefined && !hasNewer, hasNewer);
+  const list = useRef<FlashListRef<Row>>(null);
+  const { scrolledUp, follow, onScroll } = useFollowing(list, firstIndex === undefined, hasNewer);
+  const notePlace = useReadingPlace(list, rows);
 
   useImperativeHandle(useControls().history, () => ({
     jumpTo: jump,
@@ -48,7 +49,7 @@ export function MessageList({ conversation, rows, place, jump }: Props): ReactEl
   return (
     <View className="flex-1 border-t border-line">
       <FlashList
-        {...listProps}
+        ref={list}
         role="region"
         aria-label="Messages"
         data={rows}
@@ -56,8 +57,14 @@ export function MessageList({ conversation, rows, place, jump }: Props): ReactEl
         renderItem={renderRow}
         keyExtractor={keyOf}
         getItemType={({ kind, message }) => `${kind}/${message.senderId === uid}`}
-        initialScrollIndex={indexOf(place, rows)}
+        initialScrollIndex={firstIndex}
         maintainVisibleContentPosition={FROM_BOTTOM}
+        onLayout={follow}
+        onContentSizeChange={follow}
+        onScroll={(event) => {
+          onScroll(event);
+          notePlace();
+        }}
         // An end is reported only once, so not while a load would make it go unheard.
         onStartReached={loading ? undefined : loadOlder}
         onStartReachedThreshold={LOAD_AHEAD}

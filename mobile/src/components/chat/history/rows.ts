@@ -16,6 +16,8 @@ export interface Row {
   endsRun: boolean;
 }
 
+export const keyOf = ({ kind, message }: Row): string => `${kind}/${message.id}`;
+
 interface Layout {
   myUid: string;
   inGroup: boolean;

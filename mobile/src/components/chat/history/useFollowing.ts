@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type RefObject } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent, ScrollViewProps } from 'react-native';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import type { Row } from './rows';
 
 /** This close to its end, the list is at its end. */
@@ -8,18 +8,21 @@ const SLACK = 8;
 
 interface Following {
   scrolledUp: boolean;
-  listProps: Pick<ScrollViewProps, 'onScroll' | 'onContentSizeChange' | 'onLayout'> & {
-    ref: RefObject<FlashListRef<Row> | null>;
-  };
+  /** To call when the list or its content changes size. */
+  follow: () => void;
+  onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
 }
 
 /**
  * Holds the list at the latest message until the person scrolls away. FlashList's own autoscroll
  * goes by distance alone, and so lets go when messages come faster than it scrolls.
  */
-export function useFollowing(startsAtEnd: boolean, hasNewer: boolean): Following {
-  const list = useRef<FlashListRef<Row>>(null);
-  const following = useRef(startsAtEnd);
+export function useFollowing(
+  list: RefObject<FlashListRef<Row> | null>,
+  startsAtEnd: boolean,
+  hasNewer: boolean,
+): Following {
+  const following = useRef(startsAtEnd && !hasNewer);
   const previous = useRef({ offset: 0, end: 0 });
   const [scrolledUp, setScrolledUp] = useState(false);
 
@@ -39,8 +42,5 @@ export function useFollowing(startsAtEnd: boolean, hasNewer: boolean): Following
     if (following.current) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   }
 
-  return {
-    scrolledUp: scrolledUp || hasNewer,
-    listProps: { ref: list, onScroll, onContentSizeChange: follow, onLayout: follow },
-  };
+  return { scrolledUp: scrolledUp || hasNewer, follow, onScroll };
 }
