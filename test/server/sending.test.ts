@@ -107,6 +107,25 @@ test('a chat that is locked holds up no other, and keeps its own order', async (
   expect(texts(await ana.history(chatId))).toEqual(['1', '2', '3']);
 });
 
+test('a send that waits for an account’s deletion holds up no first message', async () => {
+  const { ana, ben, chatId } = await pair();
+  const [cleo] = await people('Cleo');
+  await ana.send(chatId, 'opened');
+
+  const [held] = await withConnection(server.storage.databaseUrl, async (db) => {
+    await db.query('begin');
+    await db.query('select from users where uid = $1 for no key update', [ben.uid]);
+    await db.query('select from chats where id = $1 for no key update', [chatId]);
+    const waiting = ana.send(chatId, 'waits');
+    await ana.send(ana.chatWith(cleo), 'passes');
+    await db.query('commit');
+    return [waiting];
+  });
+  await held;
+  expect(texts(await cleo.history(cleo.chatWith(ana)))).toEqual(['passes']);
+  expect(texts(await ben.history(chatId))).toEqual(['opened', 'waits']);
+});
+
 test('there is no direct chat with yourself, with nobody, with a newcomer, or between others', async () => {
   const [ana, ben, cleo] = await people('Ana', 'Ben', 'Cleo');
   const newcomer = await signIn(server.url, 'no.username@example.com');

@@ -1,7 +1,8 @@
 import type { Refusal } from '@linnet/protocol';
+import type { LockMode } from '../../db/lockMode';
 import type { Transaction } from '../../db/transaction';
 import { keepRefusal } from './chatQueue';
-import { lockChats, requireMember, type ChatState, type LockMode } from './guard';
+import { lockChats, requireMember, type ChatState } from './guard';
 
 interface Admission<Job> {
   admitted: { job: Job; chat: ChatState }[];

@@ -1,22 +1,23 @@
 import { Refusal } from '@linnet/protocol';
-import { partition } from 'es-toolkit';
-import { Batcher, type Pace } from '../../db/batcher';
+import sql from 'sql-template-tag';
+import type { Pace } from '../../db/batcher';
 import type { Database } from '../../db/database';
-import { DatabaseUnavailable } from '../../db/query';
+import type { LockMode } from '../../db/lockMode';
 import type { Transaction } from '../../db/transaction';
-import type { LockMode } from './guard';
+import { Lane } from './lane';
+
+export interface Attempt {
+  mode: LockMode;
+  /** The first attempt did not get these jobs' chats: they were held, or do not exist. */
+  isRetry: boolean;
+}
 
 /** Does many jobs in one transaction, and answers each, in order, with its result or a refusal. */
 export type BatchAction<Job, Result> = (
   tx: Transaction,
   jobs: Job[],
-  mode: LockMode,
+  attempt: Attempt,
 ) => Promise<(Result | Refusal)[]>;
-
-interface Ticket<Job, Result> {
-  job: Job;
-  settle(outcome: Result | Error): void;
-}
 
 /** Lets one job of a batch be refused while the others go on. */
 export function keepRefusal(error: unknown): Refusal {
@@ -25,77 +26,41 @@ export function keepRefusal(error: unknown): Refusal {
 }
 
 /**
- * Batches jobs that write to chats, keeping their order within each chat. The express lane never
- * waits for a lock: what it cannot do moves to the patient lane, so a busy chat holds up no other.
+ * Batches jobs that write to chats, keeping their order within each chat. A job resolves only after
+ * its commit. A batch that waits for one chat makes all its jobs wait, so jobs go down four lanes:
+ *
+ * - `express` skips the chats that someone holds, which is rare and nearly always for a moment;
+ * - `brief` waits out that moment;
+ * - `sorting` frees the jobs that only shared a batch with a chat that is held for long;
+ * - `patient` waits as long as it takes, such as for an account's deletion.
  */
-export class ChatQueue<Job extends { chatId: string }, Result> {
-  private readonly express: Batcher<Ticket<Job, Result>>;
-  private readonly patient: Batcher<Ticket<Job, Result>>;
-  private readonly lastPatientTicket = new Map<string, Ticket<Job, Result>>();
-
-  constructor(
-    private readonly db: Database,
-    private readonly action: BatchAction<Job, Result>,
-    pace?: Pace,
-  ) {
-    this.express = new Batcher((tickets) => this.runExpress(tickets), pace);
-    this.patient = new Batcher((tickets) => this.runPatient(tickets), { ...pace, pause: 0 });
+export function createChatQueue<Job extends { chatId: string }, Result>(
+  db: Database,
+  action: BatchAction<Job, Result>,
+  pace: Pace = {},
+): (job: Job) => Promise<Result> {
+  function lane(
+    { lockTimeout, ...attempt }: Attempt & { lockTimeout?: string },
+    next?: Lane<Job, Result>,
+  ): Lane<Job, Result> {
+    const run = (jobs: Job[]): Promise<(Result | Refusal)[]> =>
+      db.transaction((tx) => {
+        if (lockTimeout) tx.write(sql`select set_config('lock_timeout', ${lockTimeout}, true)`);
+        return action(tx, jobs, attempt);
+      });
+    return new Lane(run, attempt.isRetry ? { ...pace, pause: 0 } : pace, next);
   }
 
-  /** Resolves only after the job's transaction has committed. */
-  submit(job: Job): Promise<Result> {
-    return new Promise((resolve, reject) => {
-      this.express.add({
+  const patient = lane({ mode: 'wait', isRetry: true });
+  const sorting = lane({ mode: 'skip', isRetry: true }, patient);
+  const brief = lane({ mode: 'wait', isRetry: true, lockTimeout: '200ms' }, sorting);
+  const express = lane({ mode: 'skip', isRetry: false }, brief);
+
+  return (job) =>
+    new Promise((resolve, reject) => {
+      express.add({
         job,
         settle: (outcome) => (outcome instanceof Error ? reject(outcome) : resolve(outcome)),
       });
     });
-  }
-
-  private async runExpress(tickets: Ticket<Job, Result>[]): Promise<void> {
-    const [behind, free] = partition(tickets, ({ job }) => this.lastPatientTicket.has(job.chatId));
-    behind.forEach((ticket) => this.divert(ticket));
-    if (free.length === 0) return;
-
-    const outcomes = await this.attempt(free, 'skip');
-    free.forEach((ticket, index) => {
-      const outcome = outcomes[index]!;
-      const mayBeLocked = outcome instanceof Refusal && outcome.code === 'not_found';
-      if (mayBeLocked || isUnexpected(outcome)) this.divert(ticket);
-      else ticket.settle(outcome);
-    });
-  }
-
-  private divert(ticket: Ticket<Job, Result>): void {
-    this.lastPatientTicket.set(ticket.job.chatId, ticket);
-    this.patient.add(ticket);
-  }
-
-  private async runPatient(tickets: Ticket<Job, Result>[]): Promise<void> {
-    const outcomes = await this.attempt(tickets, 'wait');
-    if (tickets.length > 1 && isUnexpected(outcomes[0])) {
-      // One bad job fails its whole batch, so each gets a try of its own.
-      for (const ticket of tickets) await this.runPatient([ticket]);
-      return;
-    }
-    tickets.forEach((ticket, index) => {
-      const { chatId } = ticket.job;
-      if (this.lastPatientTicket.get(chatId) === ticket) this.lastPatientTicket.delete(chatId);
-      ticket.settle(outcomes[index]!);
-    });
-  }
-
-  private attempt(tickets: Ticket<Job, Result>[], mode: LockMode): Promise<(Result | Error)[]> {
-    const jobs = tickets.map(({ job }) => job);
-    return this.db
-      .transaction((tx) => this.action(tx, jobs, mode))
-      .catch((error: Error) => jobs.map(() => error));
-  }
-}
-
-function isUnexpected(outcome: unknown): boolean {
-  return (
-    outcome instanceof Error &&
-    !(outcome instanceof Refusal || outcome instanceof DatabaseUnavailable)
-  );
 }

@@ -1,5 +1,7 @@
 import { Refusal, type Chat } from '@linnet/protocol';
-import sql, { empty } from 'sql-template-tag';
+import { uniq } from 'es-toolkit';
+import sql from 'sql-template-tag';
+import { lockModeSql, type LockMode } from '../../db/lockMode';
 import type { Queryable } from '../../db/query';
 import type { Transaction } from '../../db/transaction';
 
@@ -14,8 +16,8 @@ export interface ChatState {
   blocked: boolean;
 }
 
-/** With `skip`, a chat that another transaction holds is left out, as if it were missing. */
-export type LockMode = 'wait' | 'skip';
+// Made once, since a batch can meet it thousands of times while a chat is held.
+const NOT_A_MEMBER = new Refusal('not_found', "You aren't in this chat");
 
 function readChats(db: Queryable, ids: string[]): Promise<ChatState[]> {
   return db.query<ChatState>(sql`
@@ -30,13 +32,14 @@ function readChats(db: Queryable, ids: string[]): Promise<ChatState[]> {
 /** Everything in a chat is written while holding its row, so its changes form one sequence. */
 export async function lockChats(
   tx: Transaction,
-  ids: string[],
+  chatIds: string[],
   mode: LockMode,
 ): Promise<Map<string, ChatState>> {
+  const ids = uniq(chatIds);
   const [locked, chats] = await Promise.all([
     tx.query<{ id: string }>(sql`
       select id from chats where id = any(${ids}) order by id
-      for no key update ${mode === 'skip' ? sql`skip locked` : empty}`),
+      for no key update ${lockModeSql(mode)}`),
     // A statement of its own, so that it sees what the lock's last holder committed.
     readChats(tx, ids),
   ]);
@@ -46,7 +49,7 @@ export async function lockChats(
 
 /** The membership guard. To an outsider, a chat looks just like one that does not exist. */
 export function requireMember(chat: ChatState | undefined, uid: string): ChatState {
-  if (!chat?.memberIds.includes(uid)) throw new Refusal('not_found', "You aren't in this chat");
+  if (!chat?.memberIds.includes(uid)) throw NOT_A_MEMBER;
   return chat;
 }
 

@@ -1,6 +1,7 @@
 import { directPeerId } from '@linnet/protocol';
 import { uniqBy } from 'es-toolkit';
 import sql from 'sql-template-tag';
+import type { LockMode } from '../../db/lockMode';
 import type { Transaction } from '../../db/transaction';
 import { holdPresence } from '../presence/recordConnections';
 import { holdPeople } from '../users/holdPeople';
@@ -10,6 +11,7 @@ import type { ChatState } from './guard';
 export async function openDirectChats(
   tx: Transaction,
   sends: { uid: string; chatId: string }[],
+  mode: LockMode,
 ): Promise<void> {
   const direct = sends.filter(({ uid, chatId }) => directPeerId(chatId, uid) !== null);
   const wanted = uniqBy(direct, ({ chatId }) => chatId).map(({ uid, chatId }) => ({
@@ -22,6 +24,7 @@ export async function openDirectChats(
   const reachable = await holdPeople(
     tx,
     wanted.flatMap(({ pair }) => pair),
+    mode,
   );
   const possible = wanted.filter(({ pair }) => pair.every((uid) => reachable.has(uid)));
   // Someone coming or going right now is then either in the chat's announcement, or heard after it.

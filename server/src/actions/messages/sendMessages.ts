@@ -9,15 +9,9 @@ import {
 import sql from 'sql-template-tag';
 import type { Transaction } from '../../db/transaction';
 import { metrics } from '../../metrics';
-import { keepRefusal } from '../chats/chatQueue';
+import { keepRefusal, type Attempt } from '../chats/chatQueue';
 import { announceChat } from '../chats/chatRecords';
-import {
-  lockChats,
-  requireMember,
-  requireWritable,
-  type ChatState,
-  type LockMode,
-} from '../chats/guard';
+import { lockChats, requireMember, requireWritable, type ChatState } from '../chats/guard';
 import { closeUnusedChats, hasNoHistory, openDirectChats } from '../chats/openDirectChats';
 import { claimPhoto } from '../media/claimPhoto';
 import { stampMessage, storeMessages, type Draft } from './history';
@@ -31,9 +25,9 @@ export interface Send extends SendPayload {
 export async function sendMessages(
   tx: Transaction,
   sends: Send[],
-  mode: LockMode,
+  { mode, isRetry }: Attempt,
 ): Promise<(Sent | Refusal)[]> {
-  if (mode === 'wait') await openDirectChats(tx, sends);
+  if (isRetry) await openDirectChats(tx, sends, mode);
 
   const namedIds = sends.flatMap(({ id, replyToId }) => (replyToId ? [id, replyToId] : id));
   const [chats, named] = await Promise.all([
@@ -57,7 +51,7 @@ export async function sendMessages(
     requireWritable(chat);
     if (earlier) throw new Refusal('conflict', 'That message id is already in use');
 
-    const draft: Draft = { ...payload, senderId: uid, kind: 'text' };
+    const draft: Draft = { senderId: uid, kind: 'text', ...payload };
     if (replyToId) draft.replyTo = quoteFrom(chat, known.get(replyToId));
     // Last of the checks, since nothing may be refused once it has written.
     if (photoUrl)

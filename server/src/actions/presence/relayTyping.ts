@@ -1,13 +1,13 @@
 import { timing, type Refusal, type TypingPayload } from '@linnet/protocol';
 import type { Transaction } from '../../db/transaction';
 import { admitJobs } from '../chats/admitJobs';
-import type { LockMode } from '../chats/guard';
+import type { Attempt } from '../chats/chatQueue';
 import { emit } from '../notices';
 
 export async function relayTyping(
   tx: Transaction,
   signals: (TypingPayload & { uid: string })[],
-  mode: LockMode,
+  { mode }: Attempt,
 ): Promise<(undefined | Refusal)[]> {
   const { admitted, refusals } = await admitJobs(tx, signals, mode);
   for (const { job, chat } of admitted) {

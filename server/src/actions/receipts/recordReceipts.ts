@@ -2,14 +2,14 @@ import type { Refusal } from '@linnet/protocol';
 import sql from 'sql-template-tag';
 import type { Transaction } from '../../db/transaction';
 import { admitJobs } from '../chats/admitJobs';
-import type { LockMode } from '../chats/guard';
+import type { Attempt } from '../chats/chatQueue';
 import { announceReceipts } from './announceReceipts';
 import { findMoves, risenMarks, type Move, type ReceiptClaim } from './findMoves';
 
 export async function recordReceipts(
   tx: Transaction,
   claims: ReceiptClaim[],
-  mode: LockMode,
+  { mode }: Attempt,
 ): Promise<(undefined | Refusal)[]> {
   const { admitted, refusals } = await admitJobs(tx, claims, mode);
   const moves = await findMoves(

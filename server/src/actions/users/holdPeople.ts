@@ -1,5 +1,6 @@
 import { Refusal } from '@linnet/protocol';
 import sql from 'sql-template-tag';
+import { lockModeSql, type LockMode } from '../../db/lockMode';
 import type { Transaction } from '../../db/transaction';
 import { signInAgain } from '../../tokens';
 
@@ -10,17 +11,21 @@ export function noSuchPerson(): Refusal {
 }
 
 /** Keeps other people from being deleted until the commit. Returns those who can be reached. */
-export async function holdPeople(tx: Transaction, uids: string[]): Promise<Set<string>> {
+export async function holdPeople(
+  tx: Transaction,
+  uids: string[],
+  mode: LockMode,
+): Promise<Set<string>> {
   const reachable = await tx.query<{ uid: string }>(sql`
     select uid from users
     where uid = any(${uids}) and not deleted
       and exists (select from username_index where uid = users.uid)
-    order by uid for share`);
+    order by uid for share ${lockModeSql(mode)}`);
   return new Set(reachable.map(({ uid }) => uid));
 }
 
 export async function requirePeople(tx: Transaction, uids: string[]): Promise<void> {
-  const reachable = await holdPeople(tx, uids);
+  const reachable = await holdPeople(tx, uids, 'wait');
   if (!uids.every((uid) => reachable.has(uid))) throw noSuchPerson();
 }
 
