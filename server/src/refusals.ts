@@ -20,9 +20,11 @@ export function toRefusal(error: unknown, log: Logger): Refusal {
 }
 
 export function parse<Parsed>(schema: z.ZodType<Parsed>, input: unknown): Parsed {
-  const result = schema.safeParse(input, { error: nameTheField });
+  const result = schema.safeParse(input);
   if (result.success) return result.data;
-  throw new Refusal('bad_input', result.error.issues[0]!.message);
+  // Options make zod three times slower, so only a fault pays for its wording.
+  const { error } = schema.safeParse(input, { error: nameTheField });
+  throw new Refusal('bad_input', error!.issues[0]!.message);
 }
 
 /** For the faults that a schema has no sentence of its own for. */

@@ -32,26 +32,24 @@ export function createDispatcher({ db, log }: Context, spend: Spend): Dispatcher
       // The limiter takes a varying time to answer, so events take turns at it to keep their order.
       let turn: Promise<unknown> = Promise.resolve();
 
-      async function answer(name: string, payload: unknown): Promise<object> {
-        if (draining) throw unavailable();
+      function accept(name: string, payload: unknown): Promise<object | undefined> {
+        if (draining) return Promise.reject(unavailable());
         const { allowance, handle } = routes.get(name) ?? unknownEvent;
-        const allowed = turn.then(() => spend(allowance, uid));
-        turn = allowed.catch(noop);
-        await allowed;
-        return (await handle(uid, payload)) ?? {};
+        const spendOne = (): Promise<unknown> => spend(allowance, uid);
+        turn = turn.then(spendOne, spendOne);
+        return turn.then(() => handle(uid, payload));
       }
 
       socket.onAny((name: string, ...args: unknown[]) => {
         const ack = args.at(-1);
         const stopTimer = name === 'message:send' ? metrics.sendSeconds.startTimer() : noop;
+        function answer(reply: object = {}): void {
+          if (typeof ack === 'function') (ack as (reply: object) => void)(reply);
+          stopTimer();
+          inHand--;
+        }
         inHand++;
-        void answer(name, args[0])
-          .catch((error: unknown) => toRefusal(error, log).body)
-          .then((reply) => {
-            if (typeof ack === 'function') (ack as (reply: object) => void)(reply);
-            stopTimer();
-            inHand--;
-          });
+        accept(name, args[0]).then(answer, (error: unknown) => answer(toRefusal(error, log).body));
       });
     },
 

@@ -1,5 +1,4 @@
 import type { Server as HttpServer } from 'node:http';
-import { limits } from '@linnet/protocol';
 import { Server } from 'socket.io';
 import type { Notice } from '../actions/notices';
 import { HEARTBEAT_INTERVAL } from '../actions/presence/processes';
@@ -12,7 +11,7 @@ import { logUnexpected, toRefusal, unavailable } from '../refusals';
 import { deliver } from './deliver';
 import { createDispatcher } from './dispatcher';
 import { Doorman } from './doorman';
-import { controlFlow } from './flowControl';
+import { attachEngine } from './engine';
 import { Presence } from './presence';
 import { isHere } from './rooms';
 import type { SocketServer } from './types';
@@ -27,15 +26,7 @@ export async function openRealtime(
   databaseUrl: string,
   spend: Spend,
 ): Promise<Realtime> {
-  const io: SocketServer = new Server({
-    transports: ['websocket'],
-    serveClient: false,
-    maxHttpBufferSize: limits.payloadBytes,
-    connectTimeout: 20_000,
-    // Together, how long either side takes to notice a dead link.
-    pingInterval: 7000,
-    pingTimeout: 6000,
-  });
+  const io: SocketServer = new Server({ connectTimeout: 20_000 });
   const doorman = new Doorman(io, context, spend);
   const dispatcher = createDispatcher(context, spend);
   const presence = new Presence(context);
@@ -81,7 +72,7 @@ export async function openRealtime(
   const stopHeartbeat = await repeat(HEARTBEAT_INTERVAL, context.log, () => presence.beat());
 
   return {
-    attach: (http) => io.attach(http).engine.on('connection', controlFlow),
+    attach: (http) => io.bind(attachEngine(http)),
 
     async close() {
       await dispatcher.drain();

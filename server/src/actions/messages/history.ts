@@ -12,14 +12,14 @@ export type Draft = Omit<Message, 'serverAt' | 'changedAt'>;
 export function stampMessage(tx: Transaction, chat: ChatState, draft: Draft): Message {
   const prevAt = chat.changedAt;
   const serverAt = advanceClock(tx, chat);
-  const message = { ...draft, serverAt, changedAt: serverAt, prevAt };
+  const message = { serverAt, changedAt: serverAt, prevAt, ...draft };
   emit(tx, chat.memberIds, 'message:new', message);
   return message;
 }
 
 /** Stores stamped messages, and their chats' clocks, in one statement. */
 export function storeMessages(tx: Transaction, messages: Message[]): void {
-  const rows = messages.map((message) => ({ ...message, searchText: searchTextOf(message.text) }));
+  const rows = messages.map((message) => ({ searchText: searchTextOf(message.text), ...message }));
   const clocks = Object.fromEntries(messages.map(({ chatId, serverAt }) => [chatId, serverAt]));
   tx.write(sql`
     with stored as (
