@@ -45,7 +45,7 @@ function UploadProgress({ messageId }: { messageId: string }): ReactElement | nu
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      className="absolute inset-x-4 bottom-4 rounded-full bg-scrim p-1"
+      className="pointer-events-none absolute inset-x-12 top-1/2 rounded-full bg-scrim p-1"
     >
       <View className="h-1 min-w-1 rounded-full bg-on-accent" style={{ width: `${percent}%` }} />
     </View>

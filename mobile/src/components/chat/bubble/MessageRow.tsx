@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { Avatar } from '@/components/avatars/Avatar';
-import { IconButton } from '@/components/ui/IconButton';
 import { useAccount } from '@/hooks/useAccount';
 import { useUser } from '@/hooks/useUser';
 import { useControls } from '../controls';
@@ -10,6 +9,7 @@ import { usePeerId } from '../usePeer';
 import { Bubble } from './Bubble';
 import { FailedNotice } from './FailedNotice';
 import { MessageGestures } from './MessageGestures';
+import { OptionsButton } from './OptionsButton';
 import { ReactionPills } from './ReactionPills';
 import { Spotlight } from './Spotlight';
 
@@ -35,15 +35,10 @@ export function MessageRow({ message, startsRun, endsRun, sought }: Props): Reac
         {besideAvatar && startsRun && <SenderAvatar uid={message.senderId} />}
         <View className="max-w-[85%] justify-center">
           <Bubble message={message} own={own} />
-          {/* A mouse and a keyboard have no long-press, nor has a screen reader in a browser. */}
           {Platform.OS === 'web' && !message.unsent && (
-            <IconButton
-              icon="more-horiz"
-              label="Options"
-              color="muted"
-              size={20}
+            <OptionsButton
+              side={own ? 'left' : 'right'}
               onPress={() => controls.open('options', message)}
-              className={`absolute opacity-0 focus-visible:opacity-100 group-hover:opacity-100 ${own ? 'right-full' : 'left-full'}`}
             />
           )}
         </View>

@@ -33,7 +33,7 @@ function ComposerOrReason(): ReactElement {
   if (peer && blocked?.some(({ uid }) => uid === peer.uid)) {
     return (
       <View className="flex-row items-center py-1 pl-4 pr-1">
-        <Text size={14} color="muted" className="flex-1">
+        <Text size={14} color="muted" className="flex-1 py-2">
           You blocked {peer.displayName}.
         </Text>
         <Button

@@ -1,12 +1,18 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useImperativeHandle, useRef, type ReactElement } from 'react';
+import {
+  useCallback,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  type ReactElement,
+} from 'react';
 import { Platform, View } from 'react-native';
 import { useAccount } from '@/hooks/useAccount';
 import type { Conversation } from '@/hooks/useConversation';
 import { useControls } from '../controls';
+import { HistoryEdge } from './HistoryEdge';
 import { HistoryRow } from './HistoryRow';
 import { JumpToLatest } from './JumpToLatest';
-import { MoreMessages } from './MoreMessages';
 import { keyOf, type Row } from './rows';
 import { TypingDots } from './TypingDots';
 import { useFollowing } from './useFollowing';
@@ -27,12 +33,15 @@ interface Props {
 }
 
 export function MessageList({ conversation, rows, place, jump }: Props): ReactElement {
-  const { hasOlder, hasNewer, loadOlder, loadNewer, loading, error, retry } = conversation;
+  const { hasOlder, hasNewer, loadOlder, loadNewer, loading } = conversation;
   const { uid } = useAccount();
   const firstIndex = indexOf(place, rows);
   const list = useRef<FlashListRef<Row>>(null);
   const { scrolledUp, follow, onScroll } = useFollowing(list, firstIndex === undefined, hasNewer);
   const notePlace = useReadingPlace(list, rows);
+
+  // A size change is reported a frame late, and a new message should not wait for that.
+  useLayoutEffect(() => queueMicrotask(follow), [follow, rows.length]);
 
   useImperativeHandle(useControls().history, () => ({
     jumpTo: jump,
@@ -72,9 +81,9 @@ export function MessageList({ conversation, rows, place, jump }: Props): ReactEl
         onEndReachedThreshold={LOAD_AHEAD}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={Platform.select({ ios: 'interactive', android: 'on-drag' } as const)}
-        ListHeaderComponent={<MoreMessages any={hasOlder} error={error} onRetry={retry} />}
+        ListHeaderComponent={<HistoryEdge more={hasOlder} conversation={conversation} />}
         ListFooterComponent={
-          hasNewer ? <MoreMessages any error={error} onRetry={retry} /> : TypingDots
+          hasNewer ? <HistoryEdge more conversation={conversation} /> : TypingDots
         }
       />
       {scrolledUp && <JumpToLatest />}

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type RefObject } from 'react';
+import { useCallback, useRef, useState, type RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import type { Row } from './rows';
 
@@ -38,9 +38,9 @@ export function useFollowing(
     setScrolledUp(!following.current);
   }
 
-  function follow(): void {
+  const follow = useCallback(() => {
     if (following.current) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
-  }
+  }, [list]);
 
   return { scrolledUp: scrolledUp || hasNewer, follow, onScroll };
 }

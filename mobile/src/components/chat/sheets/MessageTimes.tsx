@@ -100,7 +100,7 @@ function Moment({ state, at, size = 15 }: MomentProps): ReactElement {
       aria-label={`${tickLabels[state]}: ${time}`}
       className="flex-row flex-wrap items-center gap-x-2"
     >
-      <View aria-hidden>
+      <View aria-hidden className={at ? '' : 'opacity-30'}>
         <Ticks state={state} size={size + 2} />
       </View>
       <Text size={size} className="grow">
