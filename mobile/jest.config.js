@@ -21,6 +21,8 @@ function onPlatform(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(onPlatform),
+  // Several workers would each compile the same libraries.
+  maxWorkers: 1,
   globalSetup: '<rootDir>/../test/native/startServer.mjs',
   globalTeardown: '<rootDir>/../test/native/stopServer.mjs',
   // A file's first test also compiles the parts of React Native that load on first use.

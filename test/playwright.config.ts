@@ -13,10 +13,15 @@ export default defineConfig({
   use: {
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
+    // Compressing the app's bundle anew for every device would only cost time.
+    extraHTTPHeaders: { 'Accept-Encoding': 'identity' },
     launchOptions: {
       executablePath: findChromium(),
-      // No page can reach past this machine, even if a test forgets to intercept a request.
       args: [
+        // Chromium would render its hidden address bar for each device: a second of CPU apiece.
+        // This replaces Playwright's own list, so the last three, which it relies on, are repeated.
+        '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,PaintHolding,DestroyProfileOnBrowserClose,AvoidUnnecessaryBeforeUnloadCheckSync',
+        // No page can reach past this machine, even if a test forgets to intercept a request.
         '--no-proxy-server',
         '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
       ],

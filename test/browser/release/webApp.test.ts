@@ -12,6 +12,7 @@ test('a link outlasts the Google popup and a reload, with no fault under the pol
   newDevice,
 }) => {
   const [ana, ben] = await people('Ana Lima', 'Ben Okoye');
+  await (await ben.connect()).send(ben.chatWith(ana), 'hello');
   const page = await newDevice();
   const faults = await recordFaults(page, server.url);
 
