@@ -1,3 +1,4 @@
+import '@/withoutEval';
 import { registerRootComponent } from 'expo';
 import { ProductionApp } from '@/ProductionApp';
 import { finishGooglePopup, isGooglePopup } from '@/services/browser/googlePopup';

@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import '@/withoutEval';
 import { registerRootComponent } from 'expo';
 import { DevApp } from './DevApp';
 
