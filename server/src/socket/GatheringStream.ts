@@ -1,9 +1,25 @@
 import { Duplex } from 'node:stream';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 
 /** A device this far behind is better off reconnecting and catching up. */
 const MAX_UNSENT_BYTES = 4_000_000;
+/** With this many connections to write to at once, more frames are likely to follow in a moment. */
+const CROWD = 20;
+const CROWD_WAIT_MS = 4;
 
 type Done = (error?: Error | null) => void;
+
+const dueSends: (() => void)[] = [];
+
+function sendSoon(send: () => void): void {
+  if (dueSends.push(send) === 1) void sendAllDue();
+}
+
+async function sendAllDue(): Promise<void> {
+  await nextTurn();
+  if (dueSends.length >= CROWD) await sleep(CROWD_WAIT_MS);
+  for (const send of dueSends.splice(0)) send();
+}
 
 /**
  * A connection that sends all that is written to it in one turn of the event loop with one system
@@ -26,7 +42,7 @@ export class GatheringStream extends Duplex {
   }
 
   override _writev(writes: { chunk: Buffer }[], done: Done): void {
-    if (this.gathered.length === 0) setImmediate(() => this.send());
+    if (this.gathered.length === 0) sendSoon(() => this.send());
     for (const { chunk } of writes) this.gathered.push(chunk);
     done();
   }
