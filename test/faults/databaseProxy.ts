@@ -7,10 +7,12 @@ export async function startDatabaseProxy(databaseUrl: string) {
   const { hostname, port } = new URL(databaseUrl);
   const links = new Set<Socket>();
   let isUp = true;
+  let fatalText: string | undefined;
 
   const proxy = createServer((client) => {
     if (!isUp) return void client.destroy();
     const database = connect(Number(port || 5432), hostname);
+    let isDead = false;
     for (const [from, to] of [
       [client, database],
       [database, client],
@@ -19,7 +21,10 @@ export async function startDatabaseProxy(databaseUrl: string) {
       from
         .on('error', () => from.destroy())
         .on('close', () => to.destroy())
-        .pipe(to);
+        .on('data', (chunk) => {
+          if (fatalText && chunk.includes(fatalText)) [isDead, fatalText] = [true, undefined];
+          if (!isDead) to.write(chunk);
+        });
     }
   });
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
@@ -36,6 +41,8 @@ export async function startDatabaseProxy(databaseUrl: string) {
   return {
     url: Object.assign(new URL(databaseUrl), { host: `127.0.0.1:${proxy.address().port}` }).href,
     takeAway,
+    /** The next link to carry this text dies there, with no close. */
+    silenceAt: (text: string) => void (fatalText = text),
     bringBack: () => void (isUp = true),
   };
 }

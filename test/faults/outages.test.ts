@@ -1,3 +1,5 @@
+import { timing } from '@linnet/protocol';
+import { withTimeout } from 'es-toolkit';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { setScene, texts } from '../server/scene';
 import { request, signUp } from '../support/client';
@@ -51,6 +53,19 @@ test('without its database the server answers 503, then recovers with nobody sig
   expect(output()).not.toMatch(
     new RegExp(`confidential|@example|${ana.token}|${ana.refreshToken}`),
   );
+});
+
+test('a database link that dies silently fails its send before the app would time out', async () => {
+  const proxy = await startDatabaseProxy(server.storage.databaseUrl);
+  const { url } = await startServerProcess(server.storage, { DATABASE_URL: proxy.url });
+  const { ana, ben, chatId } = await pair();
+  const phone = await (await ana.otherDevice(url)).connect();
+
+  proxy.silenceAt(chatId);
+  const lost = withTimeout(() => phone.send(chatId, 'lost'), timing.requestTimeout);
+  await expect(lost).rejects.toMatchObject({ code: 'unavailable' });
+  await phone.send(chatId, 'again');
+  expect(texts(await ben.history(chatId))).toEqual(['again']);
 });
 
 test("order holds while the server's clock stands still, and when it is set back", async () => {

@@ -1,5 +1,7 @@
 import { once } from 'node:events';
-import { countBy, range } from 'es-toolkit';
+import { connect } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { countBy, noop, range } from 'es-toolkit';
 import { expect, onTestFinished, test } from 'vitest';
 import { startTestServer } from '../support/server';
 import { setScene } from './scene';
@@ -69,6 +71,37 @@ test('a 21st socket is refused, until another closes', async () => {
   first.close();
   await expect.poll(() => ana.connect()).toBe(ana);
 });
+
+test('a client that says goodbye but keeps its connection open loses it', async () => {
+  const [ana] = await people('Ana');
+  const { engine } = ana.socket.io;
+  const disconnectPacket = '1';
+  engine.write(disconnectPacket);
+  await expect.poll(() => engine.readyState).toBe('closed');
+});
+
+test.each(['/elsewhere', '/socket.io/?EIO=9', '/socket.io/?EIO=4&transport=websocket'])(
+  'a connection that is reset during its upgrade at %s harms nobody else',
+  async (path) => {
+    const { ana, chatId } = await pair();
+    const { hostname, port } = new URL(server.url);
+    const upgrade = [
+      `GET ${path} HTTP/1.1`,
+      'Host: linnet',
+      'Connection: Upgrade',
+      'Upgrade: websocket',
+      'Sec-WebSocket-Version: 13',
+      `Sec-WebSocket-Key: ${btoa('sixteen letters!')}`,
+    ];
+    for (const delay of [0, 1, 5, 50]) {
+      const tcp = connect(Number(port), hostname).on('error', noop);
+      await new Promise((sent) => tcp.write(`${upgrade.join('\r\n')}\r\n\r\n`, sent));
+      if (delay > 0) await sleep(delay);
+      tcp.resetAndDestroy();
+    }
+    expect(await ana.send(chatId, 'still here')).toHaveProperty('serverAt');
+  },
+);
 
 test('a frame over 100 kB closes its socket', async () => {
   const { ana, chatId } = await pair();

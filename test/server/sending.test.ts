@@ -126,6 +126,23 @@ test('a send that waits for an account’s deletion holds up no first message', 
   expect(texts(await ben.history(chatId))).toEqual(['opened', 'waits']);
 });
 
+test('calls that pile up on a locked chat hold up no send in another', async () => {
+  const { ana, ben, chatId } = await group();
+  const waiting = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+
+  const mutes = await withConnection(server.storage.databaseUrl, async (db) => {
+    await db.query('begin');
+    await db.query('select from chats where id = $1 for update', [chatId]);
+    const calls = range(10).map(() => ana.call(`PUT /chats/${chatId}/mute`, { until: null }));
+    await expect.poll(() => server.storage.query(waiting)).toHaveLength(10);
+    await ana.send(ana.chatWith(ben), 'passes');
+    await db.query('commit');
+    return calls;
+  });
+  await Promise.all(mutes);
+  expect(texts(await ben.history(ana.chatWith(ben)))).toEqual(['passes']);
+});
+
 test('there is no direct chat with yourself, with nobody, with a newcomer, or between others', async () => {
   const [ana, ben, cleo] = await people('Ana', 'Ben', 'Cleo');
   const newcomer = await signIn(server.url, 'no.username@example.com');

@@ -24,11 +24,24 @@ export interface Database extends Queryable {
   close(): Promise<void>;
 }
 
-export function openDatabase(databaseUrl: string, log: Logger): Database {
+interface PoolLimits {
+  connections?: number;
+  /** How long a statement may take, in milliseconds. */
+  deadline?: number;
+}
+
+export function openDatabase(
+  databaseUrl: string,
+  log: Logger,
+  { connections = 10, deadline = 60_000 }: PoolLimits = {},
+): Database {
   const pool = new pg.Pool({
     ...connectionConfig(databaseUrl),
     pipeline: true,
-    query_timeout: 60_000,
+    max: connections,
+    // Our side's timer notices a dead link. PostgreSQL's ends the work that we gave up on.
+    query_timeout: deadline,
+    statement_timeout: deadline,
     idle_in_transaction_session_timeout: 30_000,
     options: PLANNER_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
   });

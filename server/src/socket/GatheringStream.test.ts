@@ -27,6 +27,15 @@ test("one turn's writes go out together, in order", async () => {
   expect(sent).toEqual(['ab', 'c']);
 });
 
+test('writes to a crowd all go out, and so do the next', async () => {
+  const crowd = Array.from({ length: 100 }, () => connect({ deviceReads: true }));
+  const received = () => new Set(crowd.map(({ sent }) => sent.join('')));
+  for (const { stream } of crowd) stream.write('a');
+  await nextTurn();
+  for (const { stream } of crowd) stream.write('b');
+  await expect.poll(received).toEqual(new Set(['ab']));
+});
+
 test.each(['end', 'destroy'])('what was written just before %s() still goes out', async (close) => {
   const { sent, stream } = connect({ deviceReads: true });
   stream.write('bye');

@@ -7,6 +7,7 @@ import {
 import { recordConnections, type ConnectionChange } from '../actions/presence/recordConnections';
 import type { Context } from '../context';
 import { Batcher } from '../db/batcher';
+import type { Database } from '../db/database';
 import { logUnexpected } from '../refusals';
 
 /** Keeps the database told of who is connected to this process. */
@@ -17,7 +18,11 @@ export class Presence {
   private readonly unrecorded = new Map<string, ConnectionChange>();
   private readonly batcher = new Batcher<string>((uids) => this.record(uids), { pause: 20 });
 
-  constructor(private readonly context: Context) {}
+  /** Retiring a process can take long, so it alone keeps off `eventDb`. */
+  constructor(
+    private readonly context: Context,
+    private readonly eventDb: Database,
+  ) {}
 
   set(uid: string, connected: boolean): void {
     if (connected) this.connectedIds.add(uid);
@@ -27,7 +32,7 @@ export class Presence {
   }
 
   async beat(): Promise<void> {
-    const wasListed = await recordHeartbeat(this.context, this.processId);
+    const wasListed = await recordHeartbeat({ db: this.eventDb }, this.processId);
     for (const uid of this.unrecorded.keys()) this.batcher.add(uid);
     if (!wasListed) for (const uid of this.connectedIds) this.set(uid, true);
     await retireSilentProcesses(this.context);
@@ -41,7 +46,7 @@ export class Presence {
   private async record(uids: string[]): Promise<void> {
     const changes = [...new Set(uids)].flatMap((uid) => this.unrecorded.get(uid) ?? []);
     try {
-      await this.context.db.transaction((tx) => recordConnections(tx, this.processId, changes));
+      await this.eventDb.transaction((tx) => recordConnections(tx, this.processId, changes));
       for (const change of changes) {
         if (this.unrecorded.get(change.uid) === change) this.unrecorded.delete(change.uid);
       }

@@ -3,6 +3,7 @@ import { Server } from 'socket.io';
 import type { Notice } from '../actions/notices';
 import { HEARTBEAT_INTERVAL } from '../actions/presence/processes';
 import type { Context } from '../context';
+import { openDatabase } from '../db/database';
 import { Listener } from '../db/listener';
 import { metrics } from '../metrics';
 import type { Spend } from '../middleware/rateLimits';
@@ -16,6 +17,12 @@ import { Presence } from './presence';
 import { isHere } from './rooms';
 import type { SocketServer } from './types';
 
+/**
+ * Events have a pool of their own, which no pile of waiting REST calls can empty. It gives up on a
+ * statement before the app gives up on its send.
+ */
+const EVENT_POOL = { connections: 8, deadline: 7000 };
+
 interface Realtime {
   attach(http: HttpServer): void;
   close(): Promise<void>;
@@ -28,8 +35,9 @@ export async function openRealtime(
 ): Promise<Realtime> {
   const io: SocketServer = new Server({ connectTimeout: 20_000 });
   const doorman = new Doorman(io, context, spend);
-  const dispatcher = createDispatcher(context, spend);
-  const presence = new Presence(context);
+  const db = openDatabase(databaseUrl, context.log, EVENT_POOL);
+  const dispatcher = createDispatcher({ ...context, db }, spend);
+  const presence = new Presence(context, db);
 
   // Devices reconnect by themselves, and catch up by each chat's clock.
   const dropEveryone = (): void => io.sockets.sockets.forEach((socket) => socket.conn.close());
@@ -65,6 +73,8 @@ export async function openRealtime(
     socket.on('disconnect', () => {
       presence.set(uid, isHere(io, uid));
       metrics.connections.dec();
+      // A client that only says goodbye would otherwise keep its connection, uncounted.
+      socket.conn.close();
     });
   });
 
@@ -80,6 +90,7 @@ export async function openRealtime(
       dropEveryone();
       await stopHeartbeat();
       await presence.close().catch((error: unknown) => logUnexpected(error, context.log));
+      await db.close();
     },
   };
 }

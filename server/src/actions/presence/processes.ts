@@ -5,7 +5,10 @@ import { recordConnections } from './recordConnections';
 export const HEARTBEAT_INTERVAL = 5000;
 
 /** Returns false if the process was not listed: it is new, or others have given it up for dead. */
-export async function recordHeartbeat({ db }: Context, processId: string): Promise<boolean> {
+export async function recordHeartbeat(
+  { db }: Pick<Context, 'db'>,
+  processId: string,
+): Promise<boolean> {
   const [listed] = await db.query(
     sql`update processes set heartbeat_at = now() where id = ${processId} returning id`,
   );
