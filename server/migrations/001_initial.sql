@@ -58,7 +58,8 @@ create table members (
   muted_until bigint,
   primary key (chat_id, uid)
 ) with (fillfactor = 70);
-create index on members (uid);
+-- Both columns, as in the other reversed keys below: whichever index a plan takes, it finds one row.
+create index on members (uid, chat_id);
 
 -- Where account deletion must look for messages, besides the chats a person is still in.
 create table former_members (
@@ -66,7 +67,7 @@ create table former_members (
   uid uuid not null references users,
   primary key (chat_id, uid)
 );
-create index on former_members (uid);
+create index on former_members (uid, chat_id);
 
 -- No foreign keys: every write holds the chat's row, and a check per message would slow sending.
 create table messages (
@@ -138,14 +139,14 @@ create table connections (
   process_id uuid not null references processes,
   primary key (uid, process_id)
 );
-create index on connections (process_id);
+create index on connections (process_id, uid);
 
 create table blocks (
   uid uuid not null references users,
   blocked_id uuid not null references users,
   primary key (uid, blocked_id)
 );
-create index on blocks (blocked_id);
+create index on blocks (blocked_id, uid);
 
 create table reports (
   id bigint generated always as identity primary key,
