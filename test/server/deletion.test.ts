@@ -124,6 +124,13 @@ test('the username is free, and the same Google account starts afresh', async ()
   expect(await server.storage.search([chatId])).toEqual([]);
 });
 
+test('a long export arrives whole and in order', async () => {
+  const { ana, chatId } = await pair();
+  const written = Array.from({ length: 2100 }, (_, count) => `"${count}"`);
+  await Promise.all(written.map((text) => ana.send(chatId, text)));
+  expect(texts((await ana.call('GET /me/export')).messages)).toEqual(written);
+});
+
 test("an export holds what is the person's own, and nothing that others wrote", async () => {
   const { zed, own } = await busyPerson('Xena');
   const exported = await zed.call('GET /me/export');

@@ -2,7 +2,10 @@ import { once } from 'node:events';
 import { connect } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { countBy, noop, range } from 'es-toolkit';
+import { request } from 'node:http';
+import { countBy, range } from 'es-toolkit';
 import { expect, onTestFinished, test } from 'vitest';
+import { jpeg } from '../support/pictures';
 import { startTestServer } from '../support/server';
 import { setScene } from './scene';
 
@@ -102,6 +105,25 @@ test.each(['/elsewhere', '/socket.io/?EIO=9', '/socket.io/?EIO=4&transport=webso
     expect(await ana.send(chatId, 'still here')).toHaveProperty('serverAt');
   },
 );
+
+test('a 21st upload at once is refused, until the others end, however they end', async () => {
+  const { ana, ben } = await pair();
+  const photo = await jpeg();
+  const headers = {
+    authorization: `Bearer ${ana.token}`,
+    'content-type': 'multipart/form-data; boundary=x',
+  };
+  const unfinished = range(21).map(() =>
+    request(`${server.url}/media`, { method: 'POST', headers }).on('error', () => {}),
+  );
+  unfinished.forEach((upload) => upload.write('--x'));
+
+  const [refused] = await Promise.any(unfinished.map((upload) => once(upload, 'response')));
+  expect(refused.statusCode).toBe(429);
+  await ben.upload(photo);
+  unfinished.forEach((upload) => upload.destroy());
+  await expect.poll(() => ana.upload(photo)).toContain('/media/');
+});
 
 test('a frame over 100 kB closes its socket', async () => {
   const { ana, chatId } = await pair();

@@ -2,7 +2,7 @@ import { readdir } from 'node:fs/promises';
 import { limits } from '@linnet/protocol';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { request } from '../support/client';
+import { photoForm, request } from '../support/client';
 import { jpeg, picture } from '../support/pictures';
 import { startTestServer } from '../support/server';
 import { setScene } from './scene';
@@ -53,6 +53,14 @@ test.each([
   expect(await readdir(server.storage.mediaDir)).toEqual(before);
 });
 
+test('an upload with other fields is refused before they are parsed', async () => {
+  const [ana] = await people('Ana');
+  const form = photoForm(await jpeg());
+  form.append('a[4294967294]', '');
+  form.append('a[x]', '');
+  await expect(ana.call('POST /media', form)).rejects.toThrow('Send one photo');
+});
+
 test('an upload is private until used, and then only as public as its use', async () => {
   const { ana, ben, chatId } = await pair();
   const [stranger] = await people('Sam');
@@ -65,6 +73,7 @@ test('an upload is private until used, and then only as public as its use', asyn
   await ana.call('PUT /me', { photoUrl: portrait });
   expect(await statuses(sent)).toEqual([200, 200, 404, 401]);
   expect(await statuses(portrait)).toEqual([200, 200, 200, 200]);
+  expect((await ben.request(`GET ${sent}`)).headers.get('cache-control')).toBe('no-store');
 });
 
 test('an upload is used once, by its uploader, though its message can be repeated', async () => {

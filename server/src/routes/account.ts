@@ -1,3 +1,4 @@
+import { pipeline } from 'node:stream/promises';
 import { deviceBody, profileBody } from '@linnet/protocol';
 import { registerDevice } from '../actions/auth/registerDevice';
 import { deleteAccount } from '../actions/users/deleteAccount';
@@ -20,7 +21,10 @@ export const accountRoutes: Route[] = [
   route('PUT /me/device', ({ context, uid, sessionId, body }) =>
     registerDevice(context, { uid, sessionId }, parse(deviceBody, body)),
   ),
-  route('GET /me/export', ({ context, uid }) => exportAccount(context, uid), {
-    allowance: 'exports',
-  }),
+  route(
+    'GET /me/export',
+    ({ context, uid, response }) =>
+      exportAccount(context, uid, (json) => pipeline(json, response.type('json'))),
+    { allowance: 'exports' },
+  ),
 ];

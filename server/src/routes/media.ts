@@ -9,28 +9,24 @@ import { openRoute, route, type Route } from './route';
 export const mediaRoutes: Route[] = [
   route(
     'POST /media',
-    ({ context, uid, request, response }) =>
-      withUploadedFile(request, response, (path) => uploadPhoto(context, uid, path)),
+    (call) => withUploadedFile(call, (path) => uploadPhoto(call.context, call.uid, path)),
     { standing: 'newcomer', allowance: 'uploads' },
   ),
   openRoute('GET /media/:file', async ({ context, request, response }) => {
-    const path = await locatePhoto(context, request.path, async () => {
+    const { path, isPublic } = await locatePhoto(context, request.path, async () => {
       const session = readBearerToken(context, request);
       await authenticate(context, session, 'newcomer');
       return session;
     });
+    // Sign Out cannot empty a browser's cache, so a private photo must stay out of it.
+    if (isPublic) response.set('Cache-Control', 'private, max-age=86400, immutable');
     await sendPhoto(response, path);
   }),
 ];
 
 function sendPhoto(response: Response, path: string): Promise<void> {
-  // A photo never changes, but no shared cache may keep one past its deletion.
-  const headers = {
-    'Cache-Control': 'private, max-age=86400, immutable',
-    Vary: 'Authorization, Origin',
-  };
   return new Promise((resolve, reject) => {
-    response.sendFile(path, { headers, dotfiles: 'allow' }, (error?: NodeJS.ErrnoException) =>
+    response.sendFile(path, { dotfiles: 'allow' }, (error?: NodeJS.ErrnoException) =>
       error && error.code !== 'ECONNABORTED' && !response.headersSent ? reject(error) : resolve(),
     );
   });

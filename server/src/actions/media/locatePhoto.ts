@@ -14,7 +14,7 @@ export async function locatePhoto(
   context: Context,
   url: string,
   identifyViewer: () => Promise<{ uid: string }>,
-): Promise<string> {
+): Promise<{ path: string; isPublic: boolean }> {
   const [photo] = await context.db.query<Photo>(sql`
     select use, chat_id as "chatId", owner_id as "ownerId" from photos
     where url = ${url} and use <> 'discarded'`);
@@ -25,5 +25,5 @@ export async function locatePhoto(
   if (photo.use === 'message') {
     await readAsMember(context.db, (await identifyViewer()).uid, photo.chatId);
   }
-  return photoPath(context, url);
+  return { path: photoPath(context, url), isPublic: ['profile', 'group'].includes(photo.use) };
 }

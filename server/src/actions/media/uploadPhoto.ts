@@ -1,18 +1,22 @@
 import { randomBytes } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import type { UploadReply } from '@linnet/protocol';
+import { limitAsync } from 'es-toolkit';
 import sql from 'sql-template-tag';
 import type { Context } from '../../context';
 import { holdAccount } from '../users/holdPeople';
 import { encodePhoto } from './encodePhoto';
 import { photoPath } from './photoPath';
 
+// Encoding uses Node's four threads, which files and compression need too.
+const encodeInTurn = limitAsync(encodePhoto, 2);
+
 export async function uploadPhoto(
   context: Context,
   uid: string,
   source: Buffer | string,
 ): Promise<UploadReply> {
-  const { jpeg, width, height } = await encodePhoto(source);
+  const { jpeg, width, height } = await encodeInTurn(source);
   const url = `/media/${randomBytes(16).toString('hex')}.jpg`;
 
   // The row commits first, and the account is held for both steps: neither a crash nor a deletion
