@@ -1,4 +1,5 @@
 import { idSchema, tidyUsername } from '@linnet/protocol';
+import { outdateCaches } from './actions/chats/outdateCaches';
 import { photoPath } from './actions/media/photoPath';
 import { listReports } from './actions/safety/listReports';
 import { deleteAccount } from './actions/users/deleteAccount';
@@ -9,7 +10,7 @@ import { exitWithCause } from './process/runUntilStopped';
 import { StartError } from './process/StartError';
 import { parseSettings, readEnvironment, serverSettings } from './settings';
 
-const USAGE = 'Usage: npm run operator -- reports | remove <username or uid>';
+const USAGE = 'Usage: npm run operator -- reports | remove <username or uid> | restored';
 
 /** In quotes, with nothing left in it that a terminal would obey. */
 function quoted(text: string): string {
@@ -41,6 +42,7 @@ async function removeAccount(context: Context, who: string): Promise<void> {
 function commandFor([name, who]: string[]): (context: Context) => Promise<void> {
   if (name === 'reports') return printReports;
   if (name === 'remove' && who) return (context) => removeAccount(context, who);
+  if (name === 'restored') return outdateCaches;
   throw new StartError(USAGE);
 }
 

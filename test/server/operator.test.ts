@@ -30,6 +30,19 @@ test('the operator reads a report as plain text, and removes the account', async
   });
 });
 
+test('after a restore, a device that holds any earlier clock is told to start again', async () => {
+  const { ana, ben, chatId } = await pair();
+  await ana.send(chatId, 'in the backup');
+  const lost = await ana.send(chatId, 'after the backup');
+  await server.storage.query('delete from messages where id = $1', [lost.id]);
+
+  expect((await operator('restored')).exitCode).toBe(0);
+  await ana.send(chatId, 'after the restore');
+  expect(await ben.call(`GET /chats/${chatId}/changes?after=${lost.serverAt}`)).toEqual({
+    reset: true,
+  });
+});
+
 test.each(['/privacy', '/terms', '/delete-account'])(
   "%s gives the operator's contact, and their name as text",
   async (path) => {
