@@ -58,6 +58,16 @@ test('tokens are kept in the secure store alone, and outlast a restart', async (
   expect(plain).not.toContain(refreshToken);
 });
 
+test('a reinstall starts at Sign-in, though the Keychain outlives it', async () => {
+  const app = await launchApp({ person: (await anaAndBen()).ana });
+  await screen.findByText('Ben Okoye');
+  app.unmount();
+
+  await AsyncStorage.clear();
+  await launchApp();
+  expect(await screen.findByText('Continue with Google')).toBeOnTheScreen();
+});
+
 test('the app disconnects in the background, and catches up on its return', async () => {
   const { ana, ben, chatId, anaIs } = await anaAndBen();
   await launchApp({ person: ana });

@@ -27,3 +27,8 @@ export function searchTextOf(text: string): string {
   const words = plain.replace(UNSPACED, ' $& ').match(WORD);
   return words ? ` ${words.join(' ')}` : '';
 }
+
+/** A text matches a search if its search text holds every one of these. */
+export function searchTermsOf(search: string): string[] {
+  return search.split(/\s+/).map(searchTextOf).filter(Boolean);
+}

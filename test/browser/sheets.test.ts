@@ -41,6 +41,7 @@ test('a tap beside a sheet closes it, unless that would lose typed text', async 
   await field(page, 'Reason').fill('A long story');
   await expect(button(page, 'Dismiss')).toBeHidden();
   await page.mouse.click(position.x, position.y);
+  await field(page, 'Reason').press('Escape');
   await button(sheet(page), 'Report').click();
   await expect(page.getByText('Report sent')).toBeVisible();
 });

@@ -74,10 +74,11 @@ function fakePhotoFiles(files: Map<string, Blob>): PhotoFiles {
     async download(url, token) {
       const response = await fetch(url, { headers: { Authorization: `Bearer ${token}` } });
       if (!response.ok) throw new Error(`Download failed with ${response.status}`);
-      return add('cache', await response.blob());
+      return add('scratch', await response.blob());
     },
     discard: async ({ uri }) => void files.delete(uri),
     discardAll: (uid) => empty(`kept/${uid}`),
+    discardScratch: () => empty('scratch'),
     clearCache: () => empty('cache'),
   };
 }

@@ -78,6 +78,8 @@ export class FaultyWire implements Transport {
         throw error;
       },
     );
+    // A token that is made again within the same second comes out the same.
+    this.expiredTokens.delete(JSON.parse(response.data || '{}').token);
     if (this.loses('replies')) throw new AxiosError('The reply was lost');
     return response;
   };

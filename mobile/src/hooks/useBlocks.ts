@@ -10,6 +10,10 @@ export function useBlockedPeople(): UseQueryResult<User[]> {
   return useQuery({ queryKey, queryFn: () => api.blocks() });
 }
 
+export function useHasBlocked(user: User | undefined): boolean {
+  return useBlockedPeople().data?.some(({ uid }) => uid === user?.uid) ?? false;
+}
+
 export function useBlocking(): Record<'block' | 'unblock', (user: User) => Promise<void>> {
   const { api } = useAccount();
   const queryClient = useQueryClient();

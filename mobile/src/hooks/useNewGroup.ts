@@ -15,13 +15,14 @@ interface NewGroup {
   control: Control<NewGroupValues>;
   create: (memberIds: string[]) => void;
   busy: boolean;
+  isDirty: boolean;
 }
 
 export function useNewGroup(onCreated: (chatId: string) => void): NewGroup {
   const { api, commands } = useAccount();
   // One id for every try, so a second tap or a lost reply cannot make a second group.
   const [id] = useState(useServices().randomUuid);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { title: '', photo: null },
     mode: 'onChange',
@@ -35,5 +36,5 @@ export function useNewGroup(onCreated: (chatId: string) => void): NewGroup {
     })(),
   );
 
-  return { control, create: run, busy };
+  return { control, create: run, busy, isDirty: formState.isDirty };
 }

@@ -47,6 +47,8 @@ export function RootStack(): ReactElement {
             name="Conversation"
             component={ConversationScreen}
             getId={({ params }) => params.chatId}
+            // On iOS a swipe from anywhere would go back, and here a swipe is a reply.
+            options={{ fullScreenGestureEnabled: false }}
             listeners={{ focus: () => void notifier.askPermission() }}
           />
           <Stack.Screen name="ContactInfo" component={ContactInfoScreen} />

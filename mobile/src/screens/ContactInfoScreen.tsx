@@ -7,7 +7,7 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { Header } from '@/components/ui/Header';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
-import { useContact } from '@/hooks/useContact';
+import { useContactInfo } from '@/hooks/useContactInfo';
 import type { ScreenProps, StackRoutes } from '@/navigation/routes';
 
 export function ContactInfoScreen({ route }: ScreenProps<'ContactInfo'>): ReactElement {
@@ -20,7 +20,7 @@ export function ContactInfoScreen({ route }: ScreenProps<'ContactInfo'>): ReactE
 }
 
 function Contact(params: StackRoutes['ContactInfo']): ReactElement {
-  const { user, unknown, error, retry } = useContact(params);
+  const { user, unknown, error, retry } = useContactInfo(params);
 
   if (user) {
     return (

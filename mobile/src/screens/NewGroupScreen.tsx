@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { TextField } from '@/components/forms/TextField';
 import { GroupPhotoField } from '@/components/people/GroupPhotoField';
 import { MemberPicker } from '@/components/people/MemberPicker';
+import { LeaveGuard } from '@/components/sheets/LeaveGuard';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { useAccount } from '@/hooks/useAccount';
@@ -17,7 +18,7 @@ const needs = {
 
 export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactElement {
   const { uid } = useAccount();
-  const { control, create, busy } = useNewGroup((chatId) => {
+  const { control, create, busy, isDirty } = useNewGroup((chatId) => {
     if (navigation.isFocused()) navigation.replace('Conversation', { chatId });
   });
 
@@ -34,6 +35,7 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactEl
           </View>
         </View>
       </MemberPicker>
+      <LeaveGuard hasTypedText={isDirty && !busy} question="Discard this group?" />
     </Screen>
   );
 }

@@ -46,6 +46,8 @@ export interface PhotoFiles {
   download(url: string, token: string): Promise<string>;
   discard(photo: LocalPhoto): Promise<void>;
   discardAll(uid: string): Promise<void>;
+  /** Removes the files that picking, downloading and exporting left behind. */
+  discardScratch(): Promise<void>;
   /** Forgets every picture that was loaded from the server. */
   clearCache(): Promise<void>;
 }

@@ -44,6 +44,7 @@ export async function openAccount(core: Core, lastKnownMe: Me): Promise<Account>
   followServerEvents(core, sync);
   announceIncoming(core, sync, receipts, push);
 
+  cache.on('userDeleted', () => void services.photoFiles.clearCache().catch(noop));
   link.on('up', () => void queryClient.invalidateQueries());
   const stopRegistering = link.on('up', () => {
     registerDevice(services, push).then(stopRegistering, noop);

@@ -23,6 +23,7 @@ interface CacheEvents {
   change: void;
   history: History;
   chatLost: string;
+  userDeleted: string;
 }
 
 /** The device's copy of what the server holds. What did not change keeps its identity. */
@@ -85,6 +86,9 @@ export function createCache(queryClient: QueryClient, uid: string): Cache {
       .map((user) => replaceEqualDeep(users[user.uid], mergeUser(users[user.uid], user)))
       .filter((user) => user !== users[user.uid]);
     if (changed.length > 0) write({ users: { ...users, ...keyBy(changed, (user) => user.uid) } });
+    for (const user of changed) {
+      if (user.deleted && users[user.uid]?.deleted === false) events.emit('userDeleted', user.uid);
+    }
   }
 
   function unlist(chatId: string): void {

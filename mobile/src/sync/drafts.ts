@@ -7,6 +7,7 @@ export interface Drafts {
   /** By chat id. */
   store: StoreApi<Record<string, string>>;
   set(chatId: string, text: string): void;
+  count(): number;
 }
 
 export async function openDrafts(core: Core): Promise<Drafts> {
@@ -17,5 +18,6 @@ export async function openDrafts(core: Core): Promise<Drafts> {
       if (text === '') shelf.remove(chatId);
       else void shelf.put(chatId, text);
     },
+    count: () => Object.keys(shelf.store.getState()).length,
   };
 }

@@ -61,6 +61,7 @@ export function createEngine(services: Services, transport: Transport): Engine {
     account.close();
     await Promise.allSettled([
       account.storage.wipe(CACHE_KEY),
+      photoFiles.discardScratch(),
       photoFiles.clearCache(),
       notifier.dismissAll(),
       forgetSignIn(secrets),
@@ -107,6 +108,8 @@ export function createEngine(services: Services, transport: Transport): Engine {
     async deleteAccount() {
       const account = signedIn();
       if (!account) return;
+      // If the reply is lost, the sign-in's end is how the device learns that the account is gone.
+      account.events.on('expired', () => void leaveNothing(account));
       await account.api.deleteAccount();
       await leaveNothing(account);
     },

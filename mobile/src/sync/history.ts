@@ -24,7 +24,9 @@ export function spanOf({ messages, hasMore, hasNewer }: PageReply): Span {
 }
 
 /** What a chat's row alone tells. With no row, the chat has not begun and its clock is at 0. */
-export function historyOf(chat: Chat | undefined): History {
+export function historyOf(chat: Chat | undefined): History | undefined {
+  // A preview that was cut short for storage must not pass for the message.
+  if (chat?.lastMessage && chat.changedAt === 0) return undefined;
   const messages = chat?.lastMessage ? [chat.lastMessage] : [];
   return {
     changedAt: chat?.changedAt ?? 0,

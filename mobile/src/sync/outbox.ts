@@ -2,7 +2,6 @@ import { cleanText } from '@linnet/protocol';
 import { delay, noop, omit } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { backoff } from '@/services/backoff';
-import { isRefusal } from '@/services/errors';
 import type { LocalPhoto } from '@/services/services';
 import type { ChatSync } from './chatSync';
 import type { Core } from './core';
@@ -12,8 +11,6 @@ import { outboxItemSchema, type OutboxItem } from './outboxItem';
 import { openShelf } from './shelf';
 import type { Typing } from './typing';
 import { listUnbegunChats } from './unbegunChats';
-
-const CHAT_GONE = "A message wasn't sent, because you're no longer in its chat.";
 
 export interface Outbox {
   /** By message id. */
@@ -27,7 +24,7 @@ export interface Outbox {
 }
 
 export async function openOutbox(core: Core, sync: ChatSync, typing: Typing): Promise<Outbox> {
-  const { uid, services, api, link, cache, events } = core;
+  const { uid, services, api, link, cache } = core;
   const shelf = await openShelf(core, 'outbox', outboxItemSchema);
   const uploads = createStore<Record<string, number>>(() => ({}));
   const storing = new Map<string, Promise<void>>();
@@ -51,7 +48,7 @@ export async function openOutbox(core: Core, sync: ChatSync, typing: Typing): Pr
     if (item.photo) services.photoFiles.discard(item.photo).catch(noop);
   }
 
-  async function store(item: OutboxItem): Promise<void> {
+  async function persist(item: OutboxItem): Promise<void> {
     await shelf.put(item.messageId, item);
     if (!item.photo) return;
     // With no room for a copy of our own, the picked file serves for as long as it lasts.
@@ -80,9 +77,8 @@ export async function openOutbox(core: Core, sync: ChatSync, typing: Typing): Pr
     remove(messageId);
   }
 
-  async function noteFailure({ messageId, chatId }: OutboxItem, error: unknown): Promise<void> {
+  async function noteFailure({ messageId }: OutboxItem, error: unknown): Promise<void> {
     if (!link.isUp()) return;
-    if (isRefusal(error, 'not_found') && !cache.history(chatId)) events.emit('problem', CHAT_GONE);
     await update(messageId, (item) => afterFailure(item, error));
     const item = find(messageId);
     if (item?.state === 'pending') await delay(backoff(item.attempts));
@@ -104,9 +100,16 @@ export async function openOutbox(core: Core, sync: ChatSync, typing: Typing): Pr
     if (history) heldMessages(history).forEach(({ id }) => remove(id));
   }
 
+  function dropQuotesOf(deletedId: string): void {
+    for (const item of items().filter(({ replyTo }) => replyTo?.senderId === deletedId)) {
+      void shelf.put(item.messageId, omit(item, ['replyTo']));
+    }
+  }
+
   items().forEach(({ chatId }) => removeConfirmed(cache.history(chatId)));
   listUnbegunChats(core, items());
   cache.on('history', removeConfirmed);
+  cache.on('userDeleted', dropQuotesOf);
   link.on('up', () => items().forEach(({ chatId }) => void flush(chatId)));
 
   return {
@@ -119,7 +122,7 @@ export async function openOutbox(core: Core, sync: ChatSync, typing: Typing): Pr
       const clientAt = (lastClientAt = Math.max(Date.now(), lastClientAt + 1));
       storing.set(
         messageId,
-        store({ ...written, messageId, text, clientAt, attempts: 0, state: 'pending' }),
+        persist({ ...written, messageId, text, clientAt, attempts: 0, state: 'pending' }),
       );
       listUnbegunChats(core, items());
       typing.stop(written.chatId);

@@ -56,8 +56,8 @@ export function createPages({ uid, api, link, cache }: Core, sync: ChatSync): Pa
       if (!isDirect && !cache.chat(chatId)) return;
     }
     const history = cache.history(chatId) ?? historyOf(cache.chat(chatId));
-    cache.putHistory(chatId, history);
-    if (!hasFullPage(history)) await sync.loadNewest(chatId);
+    if (history) cache.putHistory(chatId, history);
+    if (!history || !hasFullPage(history)) await sync.loadNewest(chatId);
   }
 
   function jumpTo(chatId: string, serverAt: number): Promise<void> {

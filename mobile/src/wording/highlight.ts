@@ -1,5 +1,4 @@
-import { searchTextOf } from '@linnet/protocol';
-import { compact } from 'es-toolkit';
+import { searchTermsOf, searchTextOf } from '@linnet/protocol';
 
 export interface Stretch {
   text: string;
@@ -9,13 +8,9 @@ export interface Stretch {
 /** How many letters an excerpt keeps before its first match, so that the match is in view. */
 const LEAD = 24;
 
-function termsOf(query: string): string[] {
-  return compact(query.split(/\s+/).map(searchTextOf));
-}
-
 /** Whether the server's search would find this text. */
 export function matches(text: string, query: string): boolean {
-  const terms = termsOf(query);
+  const terms = searchTermsOf(query);
   return terms.length > 0 && terms.every((term) => searchTextOf(text).includes(term));
 }
 
@@ -31,7 +26,9 @@ function matchedPlaces(letters: string[], query: string): Set<number> {
   });
 
   // A term has only letters, digits and spaces, so it is safe as a pattern.
-  const found = termsOf(query).flatMap((term) => [...searchText.matchAll(new RegExp(term, 'g'))]);
+  const found = searchTermsOf(query).flatMap((term) => [
+    ...searchText.matchAll(new RegExp(term, 'g')),
+  ]);
   return new Set(found.flatMap(({ index, 0: term }) => origins.slice(index, index + term.length)));
 }
 

@@ -129,3 +129,17 @@ test('a deletion that the server does not confirm leaves the account as it was',
   expect(phone.status).toBe('signedIn');
   expect(phone.chat(chatId)).toBeDefined();
 });
+
+test('a deletion whose reply is lost still leaves nothing on the device', async () => {
+  const { server, phone, chatId } = await anaAndBen();
+  phone.account.drafts.set(chatId, 'half a thought');
+  server.answers['DELETE /me'] = refuse('unavailable');
+  await expect(phone.engine.deleteAccount()).rejects.toThrow();
+
+  server.expireToken();
+  server.answers['POST /auth/refresh'] = refuse('bad_token');
+  server.socket.hangUp();
+  await pass(5000);
+  expect(phone.status).toBe('signedOut');
+  expect([...phone.services.store.entries.values()].join()).not.toContain('half a thought');
+});

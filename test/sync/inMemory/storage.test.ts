@@ -82,9 +82,11 @@ test("300 chats with long histories fit Android's limits, and the app opens offl
   expect(phone.messages(chatIds.at(-1))).toHaveLength(50);
 
   await phone.open(chatIds[0]);
-  expect(phone.texts(chatIds[0])).toEqual([`${'🐦'.repeat(140)}…`]);
+  expect(phone.chat(chatIds[0]).lastMessageText).toBe(`${'🐦'.repeat(140)}…`);
+  expect(phone.texts(chatIds[0])).toEqual([]);
   phone.services.hasNetwork.set(true);
   await pass();
+  await phone.open(chatIds[0]);
   expect(phone.texts(chatIds[0]).at(-1)).toBe(longText);
 });
 

@@ -1,3 +1,4 @@
+import { quoteOf } from '@linnet/protocol';
 import { expect, test } from 'vitest';
 import { signIn, signUp } from '../../support/client';
 import { phoneOf, withRealServer } from './scene';
@@ -17,9 +18,10 @@ test.each(['connected', 'offline'])('a member removed while %s loses the chat', 
   await expect.poll(() => lost).toEqual([groupId]);
   expect(await phone.storeEverything()).not.toMatch(/members only|Trip/);
 
-  const problems = phone.record('problem');
   phone.send(groupId, 'wait!');
-  await expect.poll(() => problems).toEqual([expect.stringMatching(/wasn't sent/)]);
+  await expect
+    .poll(() => phone.unsent(groupId))
+    .toMatchObject([{ text: 'wait!', state: 'failed' }]);
 });
 
 test("a link to someone else's group closes its Conversation", async () => {
@@ -40,14 +42,34 @@ test.each(['connected', 'offline'])(
     const traces = new RegExp(`her secret|"Ana"|${ana.me.username}|${ana.me.photoUrl}`);
     expect(await phone.storeEverything()).toMatch(traces);
 
+    phone.services.files.set('cache/her-photo', new Blob());
+
     phone.services.hasNetwork.set(state === 'connected');
     await (await phoneOf(ana)).engine.deleteAccount();
     phone.services.hasNetwork.set(true);
     await expect.poll(() => phone.texts(chatId)).toEqual(['his own']);
     expect(phone.chat(chatId).title).toBe('Deleted user');
     expect(await phone.storeEverything()).not.toMatch(traces);
+    expect(phone.services.files.size).toBe(0);
   },
 );
+
+test("a reply that is waiting loses its quote of a deleted person, and keeps its writer's text", async () => {
+  const { ana, phone, chatId } = await anaAndBen();
+  await ana.send(chatId, 'her secret');
+  await expect.poll(() => phone.texts(chatId)).toHaveLength(1);
+  phone.services.hasNetwork.set(false);
+  phone.account.outbox.send({
+    chatId,
+    text: 'his reply',
+    replyTo: quoteOf(phone.messages(chatId)[0]),
+  });
+
+  await ana.call('DELETE /me');
+  phone.services.hasNetwork.set(true);
+  await expect.poll(() => phone.texts(chatId)).toEqual(['his reply']);
+  expect(await phone.storeEverything()).not.toContain('her secret');
+});
 
 test('deleting the account returns each of its devices to Sign-in', async () => {
   const { ben, phone, chatId } = await anaAndBen();

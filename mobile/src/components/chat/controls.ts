@@ -15,6 +15,10 @@ export interface Edit {
   text: string;
 }
 
+export function isUnsaved(edit: Edit | undefined): boolean {
+  return edit !== undefined && edit.text !== edit.message.text;
+}
+
 interface ControlState {
   overlay?: { kind: OverlayKind; message: ShownMessage };
   replyingTo?: Message;
@@ -23,7 +27,7 @@ interface ControlState {
   editing?: Edit;
 }
 
-export interface HistoryHandle {
+interface HistoryHandle {
   jumpTo(serverAt: number): void;
   jumpToLatest(): void;
 }
@@ -50,8 +54,7 @@ export function createControls(chatId: string): Controls {
   function compose(next: ControlState): void {
     const { editing } = state.getState();
     state.setState({ overlay: undefined });
-    if (editing && editing.text !== editing.message.text)
-      showToast('Save or cancel your edit first');
+    if (isUnsaved(editing)) showToast('Save or cancel your edit first');
     else state.setState({ editing: undefined, ...next });
   }
 

@@ -4,11 +4,11 @@ import { BlockSheet } from '@/components/sheets/BlockSheet';
 import { IconRow } from '@/components/ui/IconRow';
 import { Spinner } from '@/components/ui/Spinner';
 import { useAction } from '@/hooks/useAction';
-import { useBlockedPeople, useBlocking } from '@/hooks/useBlocks';
+import { useBlocking, useHasBlocked } from '@/hooks/useBlocks';
 import { useSheet } from '@/hooks/useSheet';
 
 export function BlockRow({ user }: { user: User }): ReactElement {
-  const blocked = useBlockedPeople().data?.some(({ uid }) => uid === user.uid);
+  const blocked = useHasBlocked(user);
   const unblock = useAction(useBlocking().unblock);
   const confirmation = useSheet();
 

@@ -15,7 +15,7 @@ interface SheetProps {
   title?: string;
   /** A line under the title. */
   message?: string;
-  /** Keeps a stray tap or swipe from closing the sheet and losing the text. */
+  /** Keeps a stray tap, swipe or Back from closing the sheet and losing the text. */
   hasTypedText?: boolean;
   /** With a fixed height the children bring their own list; without, the sheet fits and scrolls them. */
   height?: `${number}%`;
@@ -34,7 +34,7 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement {
   const modal = useRef<BottomSheetModal>(null);
-  const dialog = useDialog(onClose);
+  const dialog = useDialog(onClose, hasTypedText);
   const insets = useSafeAreaInsets();
   const snapPoints = useMemo(() => height && [height], [height]);
 

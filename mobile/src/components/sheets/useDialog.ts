@@ -3,10 +3,14 @@ import { use, useEffect, useEffectEvent, useState, type Ref } from 'react';
 import { BackHandler, Platform, type View, type ViewProps } from 'react-native';
 import { holdFocus } from './holdFocus';
 
-/** The props that make a view a modal dialog, closed by each platform's way of backing out. */
-export function useDialog(onClose: () => void): ViewProps & { ref: Ref<View> } {
+/** The props that make a view a modal dialog, which backing out closes unless text was typed. */
+export function useDialog(
+  onClose: () => void,
+  hasTypedText: boolean = false,
+): ViewProps & { ref: Ref<View> } {
   const [view, setView] = useState<View | null>(null);
   const close = useEffectEvent(onClose);
+  const backOut = useEffectEvent(() => hasTypedText || onClose());
   const screen = use(NavigationContext);
 
   // A link, a notification or a browser's Back button can change the screen under the dialog.
@@ -14,10 +18,10 @@ export function useDialog(onClose: () => void): ViewProps & { ref: Ref<View> } {
 
   useEffect(() => {
     if (Platform.OS === 'web') {
-      return view instanceof HTMLElement ? holdFocus(view, () => close()) : undefined;
+      return view instanceof HTMLElement ? holdFocus(view, () => backOut()) : undefined;
     }
     const backButton = BackHandler.addEventListener('hardwareBackPress', () => {
-      close();
+      backOut();
       return true;
     });
     return () => backButton.remove();

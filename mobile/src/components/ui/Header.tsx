@@ -17,19 +17,20 @@ interface Props {
 export function Header({ title, children, actions, back = true }: Props): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+
+  function goBack(): void {
+    // A link that was followed across sign-in has no screen under it.
+    if (navigation.canGoBack()) navigation.goBack();
+    else navigation.reset({ routes: [{ name: 'Tabs' }] });
+  }
+
   return (
     <View className="bg-bar" style={{ paddingTop: insets.top }}>
       <View
         className={`min-h-14 flex-row items-center ${back ? 'pl-1' : 'pl-4'} ${actions ? 'pr-1.5' : 'pr-4'}`}
       >
         {back && (
-          <IconButton
-            icon="arrow-back"
-            label="Back"
-            size={28}
-            className="mr-1"
-            onPress={() => navigation.goBack()}
-          />
+          <IconButton icon="arrow-back" label="Back" size={28} className="mr-1" onPress={goBack} />
         )}
         <View className="flex-1">
           {children ?? (

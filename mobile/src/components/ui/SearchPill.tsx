@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
+import { useSheetKeyboard } from '@/components/sheets/useSheetKeyboard';
 import { useColors } from '@/theme/useTheme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -16,6 +17,7 @@ interface Props {
 
 export function SearchPill({ label, autoFocus, editable = true, ...input }: Props): ReactElement {
   const colors = useColors();
+  const sheetKeyboard = useSheetKeyboard();
   const field = useRef<TextInput>(null);
   const wantsFocus = useIsFocused() && autoFocus && editable && input.value === '';
 
@@ -44,6 +46,7 @@ export function SearchPill({ label, autoFocus, editable = true, ...input }: Prop
         autoCorrect={false}
         enterKeyHint="search"
         className="relative min-h-11 min-w-0 flex-1 px-2 py-0 font-regular text-[16px] text-ink web:outline-none"
+        {...sheetKeyboard}
         {...input}
       />
       {input.value !== '' && (

@@ -1,6 +1,7 @@
 import { Refusal } from '@linnet/protocol';
 import axios from 'axios';
 import { createStore, del, get, keys, set } from 'idb-keyval';
+import { bearer } from '../api';
 import { keptPath, keptUri, newKeptPath } from '../keptPhotoUri';
 import type { LocalPhoto, PhotoFiles } from '../services';
 
@@ -46,7 +47,7 @@ export function createPhotoFiles(databaseName: string): PhotoFiles {
 
     async download(url, token) {
       const { data } = await axios.get<Blob>(url, {
-        headers: { Authorization: `Bearer ${token}` },
+        headers: bearer(token),
         responseType: 'blob',
       });
       return URL.createObjectURL(data);
@@ -63,7 +64,8 @@ export function createPhotoFiles(databaseName: string): PhotoFiles {
       await Promise.all(paths.filter((path) => path.startsWith(uid)).map(forget));
     },
 
-    // Pictures sit in the browser's own cache, which a page has no way to clear.
+    // A page writes no scratch files, and has no way to clear the browser's own cache.
+    discardScratch: () => Promise.resolve(),
     clearCache: () => Promise.resolve(),
   };
 }

@@ -2,6 +2,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
+import { bearer } from '../api';
 import { keptPath, keptUri, newKeptPath } from '../keptPhotoUri';
 import type { LocalPhoto, PhotoFiles } from '../services';
 import { deleteIfPresent, deleteScratchFiles, scratchFile } from './scratchFiles';
@@ -34,7 +35,7 @@ export const photoFiles: PhotoFiles = {
 
   async download(url, token) {
     const file = await File.downloadFileAsync(url, scratchFile(`${randomUUID()}.jpg`), {
-      headers: { Authorization: `Bearer ${token}` },
+      headers: bearer(token),
     });
     return file.uri;
   },
@@ -43,8 +44,9 @@ export const photoFiles: PhotoFiles = {
 
   discardAll: async (uid) => deleteIfPresent(new Directory(Paths.document, KEPT_FOLDER, uid)),
 
+  discardScratch: async () => deleteScratchFiles(),
+
   async clearCache() {
-    deleteScratchFiles();
     await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
   },
 };

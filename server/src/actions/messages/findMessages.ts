@@ -1,4 +1,4 @@
-import { limits, searchTextOf, type SearchQuery, type SearchReply } from '@linnet/protocol';
+import { limits, searchTermsOf, type SearchQuery, type SearchReply } from '@linnet/protocol';
 import sql from 'sql-template-tag';
 import type { Context } from '../../context';
 import { readAsMember } from '../chats/guard';
@@ -17,8 +17,7 @@ export function findMessages(
   { q, chatId, before = Number.MAX_SAFE_INTEGER }: SearchQuery,
 ): Promise<SearchReply> {
   // Search text holds only letters, digits and spaces, so LIKE finds nothing to interpret in it.
-  const terms = q.split(/\s+/).map(searchTextOf).filter(Boolean);
-  const patterns = terms.map((term) => `%${term}%`);
+  const patterns = searchTermsOf(q).map((term) => `%${term}%`);
 
   return context.db.snapshot(async (db) => {
     if (chatId) await readAsMember(db, uid, chatId);

@@ -1,10 +1,12 @@
 import { cleanText, limits, textLength } from '@linnet/protocol';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { LeaveGuard } from '@/components/sheets/LeaveGuard';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { usePhotoPicker } from '@/hooks/usePhotoPicker';
-import { useControls } from '../controls';
+import { isUnsaved, useControls } from '../controls';
 import { Attachments } from './Attachments';
 import { MessageField } from './MessageField';
 import { useComposition } from './useComposition';
@@ -13,7 +15,8 @@ import { usePastedPhoto } from './usePastedPhoto';
 const COUNTER_FROM = limits.messageText - 200;
 
 export function Composer(): ReactElement {
-  const { field, attach } = useControls();
+  const { state, field, attach } = useControls();
+  const hasUnsavedEdit = useStore(state, ({ editing }) => isUnsaved(editing));
   const { pickPhoto, accessPrompt } = usePhotoPicker();
   usePastedPhoto(field, attach);
 
@@ -31,6 +34,7 @@ export function Composer(): ReactElement {
         <Writing />
       </View>
       {accessPrompt}
+      <LeaveGuard hasTypedText={hasUnsavedEdit} question="Discard your edit?" />
     </>
   );
 }

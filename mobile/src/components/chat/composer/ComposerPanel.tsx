@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
-import { useBlockedPeople, useBlocking } from '@/hooks/useBlocks';
+import { useBlocking, useHasBlocked } from '@/hooks/useBlocks';
 import { useControls } from '../controls';
 import { usePeer } from '../usePeer';
 import { Composer } from './Composer';
@@ -20,7 +20,7 @@ export function ComposerPanel(): ReactElement {
 
 function ComposerOrReason(): ReactElement {
   const peer = usePeer(useControls().chatId);
-  const { data: blocked } = useBlockedPeople();
+  const blocked = useHasBlocked(peer);
   const unblock = useAction(useBlocking().unblock);
 
   if (peer?.deleted) {
@@ -30,7 +30,7 @@ function ComposerOrReason(): ReactElement {
       </Text>
     );
   }
-  if (peer && blocked?.some(({ uid }) => uid === peer.uid)) {
+  if (peer && blocked) {
     return (
       <View className="flex-row items-center py-1 pl-4 pr-1">
         <Text size={14} color="muted" className="flex-1 py-2">

@@ -3,7 +3,7 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useAccount } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
 import { useDraft } from '@/hooks/useDraft';
-import { useControls, useControlState, type Edit } from '../controls';
+import { isUnsaved, useControls, useControlState, type Edit } from '../controls';
 
 /** What the composer is writing: a new message, or a change to a sent one. */
 interface Composition {
@@ -53,7 +53,7 @@ function useEdit(): Composition | undefined {
   const { commands } = useAccount();
   const editing = useControlState('editing');
   const save = useAction(async (edit: Edit) => {
-    if (edit.text !== edit.message.text) await commands.edit(edit.message, edit.text);
+    if (isUnsaved(edit)) await commands.edit(edit.message, edit.text);
     // Whatever was typed while it was being saved stays in the composer.
     if (state.getState().editing === edit) state.setState({ editing: undefined });
   });

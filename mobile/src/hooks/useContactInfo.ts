@@ -14,7 +14,7 @@ interface Contact {
 }
 
 /** The person that Contact Info is about, looked up by username when a link gave no more. */
-export function useContact({ username, uid }: StackRoutes['ContactInfo']): Contact {
+export function useContactInfo({ username, uid }: StackRoutes['ContactInfo']): Contact {
   const { api, cache } = useAccount();
 
   const { data, error, refetch } = useQuery({
