@@ -12,6 +12,7 @@ export default defineConfig({
   expect: { timeout: 10_000 },
   use: {
     viewport: { width: 390, height: 844 },
+    actionTimeout: 20_000,
     locale: 'en-US',
     // Compressing the app's bundle anew for every device would only cost time.
     extraHTTPHeaders: { 'Accept-Encoding': 'identity' },

@@ -1,9 +1,8 @@
 import { once } from 'node:events';
+import { request } from 'node:http';
 import { connect } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { countBy, noop, range } from 'es-toolkit';
-import { request } from 'node:http';
-import { countBy, range } from 'es-toolkit';
 import { expect, onTestFinished, test } from 'vitest';
 import { jpeg } from '../support/pictures';
 import { startTestServer } from '../support/server';
@@ -105,6 +104,8 @@ test.each(['/elsewhere', '/socket.io/?EIO=9', '/socket.io/?EIO=4&transport=webso
     expect(await ana.send(chatId, 'still here')).toHaveProperty('serverAt');
   },
 );
+
+});
 
 test('a 21st upload at once is refused, until the others end, however they end', async () => {
   const { ana, ben } = await pair();

@@ -11,9 +11,8 @@ const pages = [
 
 /** The pages that app stores and Google's consent screen ask for. */
 export function legalPages({ OPERATOR_NAME, OPERATOR_CONTACT }: Settings): Router {
-  const name = escape(OPERATOR_NAME ?? 'its operator');
   const operator: Operator = {
-    name,
+    introduction: OPERATOR_NAME ? `This Linnet server is run by ${escape(OPERATOR_NAME)}.` : '',
     contact: OPERATOR_CONTACT ? escape(OPERATOR_CONTACT) : 'the operator of this server',
   };
   const router = Router();
@@ -33,6 +32,7 @@ function page(title: string, body: string): string {
 <meta name="color-scheme" content="light dark">
 <title>${title} · Linnet</title>
 <style>
+  html { background: Canvas }
   body { max-width: 38rem; margin: 0 auto; padding: 1.5rem; font: 1rem/1.6 system-ui, sans-serif }
   nav { display: flex; flex-wrap: wrap; gap: 0 1.25rem }
   nav a { padding: 0.6rem 0 }

@@ -1,12 +1,12 @@
 /** Both are HTML, already escaped. */
 export interface Operator {
-  name: string;
+  introduction: string;
   contact: string;
 }
 
-export function privacyText({ name, contact }: Operator): string {
+export function privacyText({ introduction, contact }: Operator): string {
   return `
-<p>This Linnet server is run by ${name}. Linnet has no ads and no trackers, and nothing about you is
+<p>${introduction} Linnet has no ads and no trackers, and nothing about you is
 sold or shared.</p>
 <h2>Messages are not end-to-end encrypted</h2>
 <p>They are encrypted in transit and stored on the server, so that your history is on every device
@@ -34,9 +34,9 @@ only this server and, at sign-in, Google.</p>
 then, your data is kept. For anything else, write to ${contact}.</p>`;
 }
 
-export function termsText({ name, contact }: Operator): string {
+export function termsText({ introduction, contact }: Operator): string {
   return `
-<p>This Linnet server is run by ${name}. By using it you agree to these terms.</p>
+<p>${introduction} By using Linnet you agree to these terms.</p>
 <h2>Your account</h2>
 <p>You sign in with a Google account, and must be old enough to manage one yourself where you live.
 What you send stays yours. You let the operator store it and deliver it to the people you chose.</p>
