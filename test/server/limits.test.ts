@@ -105,8 +105,6 @@ test.each(['/elsewhere', '/socket.io/?EIO=9', '/socket.io/?EIO=4&transport=webso
   },
 );
 
-});
-
 test('a 21st upload at once is refused, until the others end, however they end', async () => {
   const { ana, ben } = await pair();
   const photo = await jpeg();
