@@ -13,7 +13,12 @@ module.exports = {
   // Each weight of a bundled font is a family of its own.
   corePlugins: { fontWeight: false },
   theme: {
-    colors: { transparent: 'transparent', ...mapKeys(variables, (_, token) => kebabCase(token)) },
+    colors: {
+      transparent: 'transparent',
+      // Tailwind's reset gives placeholders this colour.
+      gray: { 400: variables.muted },
+      ...mapKeys(variables, (_, token) => kebabCase(token)),
+    },
     fontFamily: {
       regular: ['Inter_400Regular', 'sans-serif'],
       medium: ['Inter_500Medium', 'sans-serif'],
