@@ -107,7 +107,7 @@ async function cachesEqualAFreshFetch(world: World, person: Person) {
       const shared = fresh.chats.filter(({ memberIds }) => memberIds[profile.uid]);
       if (profile.deleted || shared.length > 0)
         expect(held, on('a profile')).toMatchObject(omit(profile, ['changedAt']));
-      if (cache.chat(witness.chatWith(profile))) {
+      if (fresh.chats.some(({ id }) => id === witness.chatWith(profile))) {
         expect([held?.online, held?.lastOnlineAt], on('presence')).toEqual([online, lastOnlineAt]);
       }
     }
