@@ -26,7 +26,6 @@ export interface Conversation {
   loadNewer: () => void;
   /** Resolves once that message is among `messages`. */
   jumpTo: (serverAt: number) => Promise<void>;
-  jumpToLatest: () => void;
   retry: () => void;
 }
 
@@ -90,7 +89,6 @@ export function useConversation(chatId: string, at?: number): Conversation {
       if (hasNewer && !loading) loadPage('loadNewer');
     }, [hasNewer, loading, loadPage]),
     jumpTo: useCallback((serverAt) => pages.jumpTo(chatId, serverAt), [pages, chatId]),
-    jumpToLatest: useCallback(() => void pages.jumpToLatest(chatId), [pages, chatId]),
     retry() {
       if (opening.isError) void opening.refetch();
       if (failedPage) loadPage(failedPage);

@@ -1,6 +1,6 @@
 import type { User } from '@linnet/protocol';
 import { useAccount } from './useAccount';
-import { useChatValue } from './useChat';
+import { useChatValue } from './useChatValue';
 import { useUsers } from './useUser';
 
 export interface Member {

@@ -1,5 +1,5 @@
 import { tickState, type TickState } from '@linnet/protocol';
-import { useChatValue } from './useChat';
+import { useChatValue } from './useChatValue';
 
 export function useTickState(message: {
   chatId: string;

@@ -4,7 +4,7 @@ import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { useAccount } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
-import { useChatValue } from '@/hooks/useChat';
+import { useChatValue } from '@/hooks/useChatValue';
 import type { ScreenProps } from '@/navigation/routes';
 
 const needs = { count: 1, hint: 'New members can read earlier messages' };

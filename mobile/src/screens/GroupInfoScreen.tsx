@@ -10,7 +10,7 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useAccount } from '@/hooks/useAccount';
-import { useChatValue } from '@/hooks/useChat';
+import { useChatValue } from '@/hooks/useChatValue';
 import { useChatList } from '@/hooks/useChatList';
 import { useMembers } from '@/hooks/useMembers';
 import { useSheet } from '@/hooks/useSheet';

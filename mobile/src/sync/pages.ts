@@ -11,7 +11,6 @@ export interface Pages {
   /** Loads the newest page if need be, and shows the message at the `serverAt` given. */
   open(chatId: string, at?: number): Promise<void>;
   jumpTo(chatId: string, serverAt: number): Promise<void>;
-  jumpToLatest(chatId: string): Promise<void>;
   loadOlder(chatId: string): Promise<void>;
   loadNewer(chatId: string): Promise<void>;
   /** Keeps what was loaded in memory. When the last holder lets go, only the newest page stays. */
@@ -90,7 +89,6 @@ export function createPages({ uid, api, link, cache }: Core, sync: ChatSync): Pa
       await Promise.all([sync.inTurn(chatId, () => loadFirstPage(chatId)), jumpTo(chatId, at)]);
     },
     jumpTo,
-    jumpToLatest: (chatId) => jumpTo(chatId, Infinity),
     loadOlder: (chatId) =>
       extend(chatId, async (span) => {
         if (!span.hasOlder) return span;

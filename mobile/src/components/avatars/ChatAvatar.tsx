@@ -1,8 +1,7 @@
-import { directPeerId, type Chat } from '@linnet/protocol';
+import type { Chat } from '@linnet/protocol';
 import type { ReactElement } from 'react';
 import { Icon } from '@/components/ui/Icon';
-import { useAccount } from '@/hooks/useAccount';
-import { useUser } from '@/hooks/useUser';
+import { usePeer } from '@/hooks/usePeer';
 import { Avatar } from './Avatar';
 import { Disc } from './Disc';
 import { MemberCluster } from './MemberCluster';
@@ -13,7 +12,7 @@ interface Props {
 }
 
 export function ChatAvatar({ chat, size }: Props): ReactElement {
-  const peer = useUser(directPeerId(chat.id, useAccount().uid));
+  const peer = usePeer(chat.id);
 
   if (chat.type === 'direct') return <Avatar user={peer} size={size} online={peer?.online} />;
   if (chat.photoUrl === null)

@@ -8,11 +8,11 @@ import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useChatValue } from '@/hooks/useChat';
 import { useChatFace } from '@/hooks/useChatFace';
+import { useChatValue } from '@/hooks/useChatValue';
+import { usePeerId } from '@/hooks/usePeer';
 import { useFreshUser } from '@/hooks/useUser';
 import { personName } from '@/wording/names';
-import { usePeerId } from './usePeer';
 import { useStatus } from './useStatus';
 
 const AVATAR_SIZE = 44;

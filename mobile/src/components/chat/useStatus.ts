@@ -1,11 +1,11 @@
 import { useCast } from '@/hooks/useCast';
-import { useChatValue } from '@/hooks/useChat';
+import { useChatValue } from '@/hooks/useChatValue';
 import { useNow } from '@/hooks/useNow';
+import { usePeer } from '@/hooks/usePeer';
 import { useTypists } from '@/hooks/useTypists';
 import { count } from '@/wording/count';
 import { presenceText } from '@/wording/time';
 import { typingText } from '@/wording/typing';
-import { usePeer } from './usePeer';
 
 /** The line under a Conversation's name. */
 export function useStatus(chatId: string): { text: string | null; typing: boolean } {

@@ -5,7 +5,7 @@ import { MuteSheet } from '@/components/sheets/MuteSheet';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
-import { useChatValue } from '@/hooks/useChat';
+import { useChatValue } from '@/hooks/useChatValue';
 import { useNow } from '@/hooks/useNow';
 import { useSheet } from '@/hooks/useSheet';
 import { muteText } from '@/wording/mute';

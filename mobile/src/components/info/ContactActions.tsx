@@ -5,7 +5,7 @@ import { ReportSheet } from '@/components/sheets/ReportSheet';
 import { Button } from '@/components/ui/Button';
 import { IconRow } from '@/components/ui/IconRow';
 import { useAccount } from '@/hooks/useAccount';
-import { useChatValue } from '@/hooks/useChat';
+import { useChatValue } from '@/hooks/useChatValue';
 import { useOpenChat } from '@/hooks/useOpenChat';
 import { useSheet } from '@/hooks/useSheet';
 import { ActionDisc } from '@/components/ui/ActionDisc';

@@ -6,7 +6,7 @@ import { PhotoField } from '@/components/forms/PhotoField';
 import { RenameGroupSheet } from '@/components/sheets/RenameGroupSheet';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/useAccount';
-import { useChatValue } from '@/hooks/useChat';
+import { useChatValue } from '@/hooks/useChatValue';
 import { useChatFace } from '@/hooks/useChatFace';
 import { useSheet } from '@/hooks/useSheet';
 import { ActionDisc } from '@/components/ui/ActionDisc';

@@ -1,13 +1,13 @@
 import type { Chat, Message } from '@linnet/protocol';
 import type { ReactElement } from 'react';
+import { LiveTicks } from '@/components/chat/LiveTicks';
 import { Icon } from '@/components/ui/Icon';
 import { Text, type TextColor } from '@/components/ui/Text';
 import { Ticks } from '@/components/ui/Ticks';
 import { useCast } from '@/hooks/useCast';
-import { useChatValue } from '@/hooks/useChat';
+import { useChatValue } from '@/hooks/useChatValue';
 import { useDraft } from '@/hooks/useDraft';
 import { useOutboxItems } from '@/hooks/useOutboxItems';
-import { useTickState } from '@/hooks/useTickState';
 import { useTypists } from '@/hooks/useTypists';
 import type { OutboxItem } from '@/sync/outboxItem';
 import { contentPreview, messagePreview, oneLine } from '@/wording/preview';
@@ -71,10 +71,6 @@ function MessagePreview({
       />
     </>
   );
-}
-
-function LiveTicks({ message }: { message: Message }): ReactElement {
-  return <Ticks state={useTickState(message)} />;
 }
 
 function Flag({ text }: { text: string }): ReactElement {

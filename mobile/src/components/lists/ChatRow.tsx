@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { ChatAvatar } from '@/components/avatars/ChatAvatar';
 import { Icon } from '@/components/ui/Icon';
 import { UnreadPill } from '@/components/ui/UnreadPill';
-import { useChatValue } from '@/hooks/useChat';
+import { useChatValue } from '@/hooks/useChatValue';
 import { useChatFace } from '@/hooks/useChatFace';
 import { useOpenChat } from '@/hooks/useOpenChat';
 import { isMuted } from '@/sync/chatRow';

@@ -5,7 +5,7 @@ import { PersonRow } from '@/components/lists/PersonRow';
 import { IconRow } from '@/components/ui/IconRow';
 import { useAccount } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
-import { useChatValue } from '@/hooks/useChat';
+import { useChatValue } from '@/hooks/useChatValue';
 import type { Member } from '@/hooks/useMembers';
 import { useOpenChat } from '@/hooks/useOpenChat';
 import { useSheet } from '@/hooks/useSheet';

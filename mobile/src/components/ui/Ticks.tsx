@@ -1,36 +1,40 @@
 import type { TickState } from '@linnet/protocol';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Path, Svg } from 'react-native-svg';
-import { useColors } from '@/theme/useTheme';
 import { tickLabels } from '@/wording/ticks';
+import { Icon, type IconName } from './Icon';
 
-const CLOCK = 'M8 2.8a5.2 5.2 0 1 0 0 10.4A5.2 5.2 0 0 0 8 2.8M8 5.3v3l2 1.1';
-const ONE_TICK = 'M3.2 8.6l3 3 6.6-7';
-const TWO_TICKS = 'M1.1 8.7l2.7 2.8 6.4-6.9M8.2 11.2l.3.3 6.4-6.9';
-
-const paths = { pending: CLOCK, sent: ONE_TICK, delivered: TWO_TICKS, read: TWO_TICKS };
+const icons: Record<TickState, IconName> = {
+  pending: 'schedule',
+  sent: 'done',
+  delivered: 'done-all',
+  read: 'done-all',
+};
 
 interface Props {
   state: TickState;
   size?: number;
 }
 
-/** Read ticks are twice as heavy too, for eyes that cannot tell their hue from the delivered ones. */
-export function Ticks({ state, size = 16 }: Props): ReactElement {
-  const colors = useColors();
-  const read = state === 'read';
+/** Read ticks are drawn twice, and so heavier, for eyes that cannot tell them by their hue. */
+export const Ticks = memo(function Ticks({ state, size = 16 }: Props): ReactElement {
+  const glyph = (
+    <Icon
+      name={icons[state]}
+      size={state === 'pending' ? size - 3 : size}
+      color={state === 'read' ? 'accentText' : 'muted'}
+    />
+  );
   return (
-    <View accessible role="img" aria-label={tickLabels[state]}>
-      <Svg width={size} height={size} viewBox="0 0 16 16" fill="none">
-        <Path
-          d={paths[state]}
-          stroke={read ? colors.accentText : colors.muted}
-          strokeWidth={read ? 2.1 : 1.1}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
-      </Svg>
+    <View
+      accessible
+      role="img"
+      aria-label={tickLabels[state]}
+      className="items-center justify-center"
+      style={{ width: size, height: size }}
+    >
+      {glyph}
+      {state === 'read' && <View className="absolute top-px">{glyph}</View>}
     </View>
   );
-}
+});

@@ -21,7 +21,7 @@ export function Bubble({ message, own }: { message: ShownMessage; own: boolean }
         <Stamp
           message={message}
           own={own}
-          className={`right-2 rounded-full px-2 py-0.5 ${ground}`}
+          className={`right-2.5 rounded-full px-2 py-0.5 ${ground}`}
         />
       ) : (
         <BubbleText message={message} own={own} first={!ratio && !message.replyToId} />

@@ -22,7 +22,7 @@ export function BubbleText({ message, own, first }: Props): ReactElement {
     <>
       <Text
         color={unsent ? 'muted' : 'ink'}
-        className={`px-3 pb-2.5 ${first ? 'pt-2.5' : 'pt-1.5'} ${unsent ? 'italic' : ''}`}
+        className={`px-3 pb-3 ${first ? 'pt-3' : 'pt-1.5'} ${unsent ? 'italic' : ''}`}
         style={rightToLeft && RIGHT_TO_LEFT}
       >
         {splitAtLinks(unsent ? UNSENT : text).map((part, index) =>

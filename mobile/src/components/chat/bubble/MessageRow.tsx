@@ -2,16 +2,19 @@ import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { Avatar } from '@/components/avatars/Avatar';
 import { useAccount } from '@/hooks/useAccount';
+import { usePeerId } from '@/hooks/usePeer';
 import { useUser } from '@/hooks/useUser';
 import { useControls } from '../controls';
 import type { ShownMessage } from '../shownMessage';
-import { usePeerId } from '../usePeer';
 import { Bubble } from './Bubble';
 import { FailedNotice } from './FailedNotice';
 import { MessageGestures } from './MessageGestures';
 import { OptionsButton } from './OptionsButton';
 import { ReactionPills } from './ReactionPills';
 import { Spotlight } from './Spotlight';
+
+// On a phone NativeWind would make a group a Pressable, which hides the bubble's actions.
+const HOVER_GROUP = Platform.OS === 'web' ? 'group' : '';
 
 interface Props {
   message: ShownMessage;
@@ -30,7 +33,7 @@ export function MessageRow({ message, startsRun, endsRun, sought }: Props): Reac
     <MessageGestures message={message}>
       {sought && <Spotlight />}
       <View
-        className={`group pr-3 pt-px ${endsRun ? 'pb-2.5' : 'pb-px'} ${besideAvatar ? 'pl-12' : 'pl-3'} ${own ? 'items-end' : 'items-start'}`}
+        className={`${HOVER_GROUP} pr-3 pt-px ${endsRun ? 'pb-2.5' : 'pb-px'} ${besideAvatar ? 'pl-12' : 'pl-3'} ${own ? 'items-end' : 'items-start'}`}
       >
         {besideAvatar && startsRun && <SenderAvatar uid={message.senderId} />}
         <View className="max-w-[85%] justify-center">

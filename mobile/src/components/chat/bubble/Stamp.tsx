@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { PixelRatio, View } from 'react-native';
+import { PixelRatio, Platform, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { Ticks } from '@/components/ui/Ticks';
-import { useTickState } from '@/hooks/useTickState';
 import { clockTime } from '@/wording/time';
+import { LiveTicks } from '../LiveTicks';
 import { timeOf, type ShownMessage } from '../shownMessage';
 
 /** Generous widths, since measuring the stamp would lay every bubble out twice. */
@@ -19,7 +18,7 @@ interface Props {
 /** The time in a bubble's corner, with the ticks if the message is your own. */
 export function Stamp({ message, own, className }: Props & { className: string }): ReactElement {
   return (
-    <View className={`absolute bottom-2 flex-row items-center gap-1 ${className}`}>
+    <View className={`absolute bottom-2.5 flex-row items-center gap-1 ${className}`}>
       <Text size={12} color="muted">
         {stampText(message)}
       </Text>
@@ -30,12 +29,10 @@ export function Stamp({ message, own, className }: Props & { className: string }
 
 /** A blank to end a text with, so the stamp shares its last line if that has room. */
 export function RoomForStamp({ message, own }: Props): ReactElement {
-  const textWidth = stampText(message).length * LETTER_WIDTH * PixelRatio.getFontScale();
+  // Android itself scales a view that is inside a text.
+  const scale = Platform.OS === 'android' ? 1 : PixelRatio.getFontScale();
+  const textWidth = stampText(message).length * LETTER_WIDTH * scale;
   return <View style={{ width: GAP + textWidth + (own ? TICKS_WIDTH : 0), height: 1 }} />;
-}
-
-function LiveTicks({ message }: { message: ShownMessage }): ReactElement {
-  return <Ticks state={useTickState(message)} />;
 }
 
 function stampText(message: ShownMessage): string {

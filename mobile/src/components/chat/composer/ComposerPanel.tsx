@@ -5,8 +5,8 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import { useBlocking, useHasBlocked } from '@/hooks/useBlocks';
+import { usePeer } from '@/hooks/usePeer';
 import { useControls } from '../controls';
-import { usePeer } from '../usePeer';
 import { Composer } from './Composer';
 
 /** The foot of a Conversation: the composer, or the reason why there is none. */

@@ -8,13 +8,13 @@ import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { Ticks } from '@/components/ui/Ticks';
 import { useNow } from '@/hooks/useNow';
+import { usePeerId } from '@/hooks/usePeer';
 import { useUser } from '@/hooks/useUser';
 import { errorText } from '@/services/errors';
 import { personName } from '@/wording/names';
 import { tickLabels } from '@/wording/ticks';
 import { dayAndTime } from '@/wording/time';
 import type { ShownMessage } from '../shownMessage';
-import { usePeerId } from '../usePeer';
 import { useReceiptTimes } from './useReceiptTimes';
 
 export function MessageTimes({ message }: { message: ShownMessage }): ReactElement {

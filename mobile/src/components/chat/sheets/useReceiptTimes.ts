@@ -2,7 +2,7 @@ import type { Message, ReceiptTimes } from '@linnet/protocol';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { sumBy } from 'es-toolkit';
 import { useAccount } from '@/hooks/useAccount';
-import { useChatValue } from '@/hooks/useChat';
+import { useChatValue } from '@/hooks/useChatValue';
 
 /** When each member got and read a message. Asks again whenever another mark passes it. */
 export function useReceiptTimes({ chatId, id, serverAt }: Message): UseQueryResult<ReceiptTimes[]> {

@@ -1,6 +1,6 @@
 import { directPeerId, type User } from '@linnet/protocol';
-import { useAccount } from '@/hooks/useAccount';
-import { useUser } from '@/hooks/useUser';
+import { useAccount } from './useAccount';
+import { useUser } from './useUser';
 
 /** Null in a group. The chat's id tells, so this holds before the chat exists. */
 export function usePeerId(chatId: string): string | null {

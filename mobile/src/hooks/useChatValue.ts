@@ -1,11 +1,7 @@
 import type { Chat } from '@linnet/protocol';
 import { useCached } from './useCached';
 
-export function useChat(chatId: string): Chat | undefined {
-  return useCached((cache) => cache.chat(chatId));
-}
-
-/** A part of a chat, for components that should not render on every receipt. */
+/** A part of a chat: the whole of it would render a component on every receipt. */
 export function useChatValue<Value>(
   chatId: string,
   select: (chat: Chat | undefined) => Value,
