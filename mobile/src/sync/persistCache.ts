@@ -4,12 +4,14 @@ import {
   persistQueryClientSave,
   type Persister,
 } from '@tanstack/query-persist-client-core';
-import { noop, throttle } from 'es-toolkit';
+import { isEqual, noop } from 'es-toolkit';
 import { boundCache } from './boundCache';
-import { CACHE_KEY, cachedSchema } from './cache';
+import { CACHE_KEY, cachedSchema, type Cached } from './cache';
 import type { Core } from './core';
 
 const SAVE_INTERVAL = 1000;
+/** A save holds the screen up in proportion to its size, so a large cache is saved less often. */
+const INTERVAL_PER_CHAT = 15;
 
 /** Restores the cache, then keeps the stored copy fresh. */
 export async function persistCache(core: Core): Promise<void> {
@@ -25,19 +27,32 @@ export async function persistCache(core: Core): Promise<void> {
     hydrateOptions: { defaultOptions: { deserializeData: (data) => cachedSchema.parse(data) } },
   }).catch(noop);
 
-  function saveNow(): void {
+  const read = (): Cached | undefined => queryClient.getQueryData([CACHE_KEY]);
+  let saved = read();
+  let due: ReturnType<typeof setTimeout> | undefined;
+
+  function save(): void {
+    clearTimeout(due);
+    due = undefined;
+    const cached = read();
+    const kept = cached && boundCache(cached);
+    // Loading an older page, for one, changes nothing that is kept.
+    if (isEqual(kept, saved)) return;
+    saved = kept;
     void persistQueryClientSave({
       queryClient,
       persister: persister(),
       dehydrateOptions: {
         shouldDehydrateQuery: ({ queryKey }) => queryKey[0] === CACHE_KEY,
         shouldDehydrateMutation: () => false,
-        serializeData: boundCache,
+        serializeData: () => kept,
       },
     });
   }
 
-  const save = throttle(saveNow, SAVE_INTERVAL, { edges: ['trailing'] });
-  cache.on('change', save);
-  events.on('closed', services.visibility.subscribe(save.flush));
+  cache.on('change', () => {
+    const chats = saved?.chats?.length ?? 0;
+    due ??= setTimeout(save, Math.max(SAVE_INTERVAL, chats * INTERVAL_PER_CHAT));
+  });
+  events.on('closed', services.visibility.subscribe(save));
 }
