@@ -30,6 +30,34 @@ test('a swipe or the sheet starts a reply, and the other person sees its quote',
   await expect(button(bubble(benPage, 'Yes'), 'In reply to You: Or dinner?')).toBeVisible();
 });
 
+test('a finger slides only the message under it, and a long-press beside the messages opens none', async ({
+  scene: { ana, ben, chatId },
+  open,
+}) => {
+  await ben.send(chatId, 'Lunch?');
+  await ben.send(chatId, 'Or dinner?');
+  const page = await open(ana, `/c/${chatId}`, { hasTouch: true, isMobile: true });
+  const screen = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) =>
+    screen.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const leftOf = async (text) => (await bubble(page, text).boundingBox()).x;
+
+  await bubble(page, 'Lunch?').tap({ trial: true });
+  const { x, y } = await bubble(page, 'Lunch?').boundingBox();
+  await touch('touchStart', { x: x + 40, y: y + 20 });
+  for (const by of [60, 80, 100, 160]) await touch('touchMove', { x: x + by, y: y + 20 });
+  await expect.poll(() => leftOf('Lunch?')).toBeGreaterThan(x + 50);
+  expect(await leftOf('Or dinner?')).toBe(x);
+  await touch('touchEnd');
+  await write(page, 'No');
+  await expect(button(bubble(page, 'No'), 'In reply to Ben: Lunch?')).toBeVisible();
+
+  await touch('touchStart', { x: 200, y: 200 });
+  await page.waitForTimeout(700);
+  await touch('touchEnd');
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('an edit is kept while offline, then marked; unsending takes the text away', async ({
   scene,
 }) => {

@@ -7,6 +7,7 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { useChatList } from '@/hooks/useChatList';
 import { useOffline } from '@/hooks/useOffline';
 import { ChatRow } from './ChatRow';
+import { DRAW_AHEAD } from './drawAhead';
 
 const renderChat: ListRenderItem<string> = ({ item }) => <ChatRow chatId={item} />;
 
@@ -29,6 +30,7 @@ export function ChatList({ onFindPeople }: { onFindPeople: () => void }): ReactE
     <FlashList
       ref={list}
       data={chatIds}
+      drawDistance={DRAW_AHEAD}
       keyExtractor={identity}
       renderItem={renderChat}
       // Otherwise a chat that moves to the top would land just out of sight.

@@ -7,7 +7,7 @@ const feedbacks = {
   dim: 'active:opacity-70 web:transition-opacity web:hover:brightness-95 web:focus-visible:outline-offset-2',
 };
 
-const focusRing =
+export const FOCUS_RING =
   'web:focus-visible:outline web:focus-visible:outline-2 web:focus-visible:outline-accent-text';
 
 const CHOICES: (Role | undefined)[] = ['checkbox', 'radio', 'switch', 'tab'];
@@ -26,7 +26,7 @@ export function Touchable({
   return (
     <Pressable
       role="button"
-      className={`web:select-none ${feedbacks[feedback]} ${focusRing} ${className}`}
+      className={`web:select-none ${feedbacks[feedback]} ${FOCUS_RING} ${className}`}
       {...props}
       {...(CHOICES.includes(props.role) && pressedBySpace(props))}
     />

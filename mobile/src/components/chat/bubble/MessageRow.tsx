@@ -8,7 +8,7 @@ import { useControls } from '../controls';
 import type { ShownMessage } from '../shownMessage';
 import { Bubble } from './Bubble';
 import { FailedNotice } from './FailedNotice';
-import { MessageGestures } from './MessageGestures';
+import { GestureTarget } from './GestureTarget';
 import { OptionsButton } from './OptionsButton';
 import { ReactionPills } from './ReactionPills';
 import { Spotlight } from './Spotlight';
@@ -30,10 +30,10 @@ export function MessageRow({ message, startsRun, endsRun, sought }: Props): Reac
   const besideAvatar = usePeerId(message.chatId) === null && !own;
 
   return (
-    <MessageGestures message={message}>
+    <GestureTarget message={message}>
       {sought && <Spotlight />}
       <View
-        className={`${HOVER_GROUP} pr-3 pt-px ${endsRun ? 'pb-2.5' : 'pb-px'} ${besideAvatar ? 'pl-12' : 'pl-3'} ${own ? 'items-end' : 'items-start'}`}
+        className={`${HOVER_GROUP} pr-3 pt-px web:[touch-action:pan-y] ${endsRun ? 'pb-2.5' : 'pb-px'} ${besideAvatar ? 'pl-12' : 'pl-3'} ${own ? 'items-end' : 'items-start'}`}
       >
         {besideAvatar && startsRun && <SenderAvatar uid={message.senderId} />}
         <View className="max-w-[85%] justify-center">
@@ -48,7 +48,7 @@ export function MessageRow({ message, startsRun, endsRun, sought }: Props): Reac
         {message.reactions && <ReactionPills message={message} />}
         {message.waiting?.state === 'failed' && <FailedNotice item={message.waiting} />}
       </View>
-    </MessageGestures>
+    </GestureTarget>
   );
 }
 

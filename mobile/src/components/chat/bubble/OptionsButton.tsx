@@ -1,28 +1,23 @@
 import type { ReactElement } from 'react';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-
-// Made once, and from text, because every row has one.
-const DOTS = (
-  <Text aria-hidden size={11} color="muted">
-    •••
-  </Text>
-);
+import { FOCUS_RING } from '@/components/ui/Touchable';
 
 interface Props {
   side: 'left' | 'right';
   onPress: () => void;
 }
 
-/** Does a long-press's job in a browser, for a mouse, a keyboard or a screen reader. */
+/**
+ * Does a long-press's job in a browser, for a mouse, a keyboard or a screen reader. Every row has
+ * one, so it is the browser's own button, which costs far less than a Pressable.
+ */
 export function OptionsButton({ side, onPress }: Props): ReactElement {
   return (
-    <Touchable
+    <button
       aria-label="Options"
-      onPress={onPress}
-      className={`absolute size-11 items-center justify-center rounded-full opacity-0 focus-visible:opacity-100 group-hover:opacity-100 ${side === 'left' ? 'right-full' : 'left-full'}`}
+      onClick={onPress}
+      className={`absolute size-11 rounded-full font-regular text-[11px] text-muted opacity-0 -outline-offset-2 hover:bg-pressed focus-visible:opacity-100 group-hover:opacity-100 ${FOCUS_RING} ${side === 'left' ? 'right-full' : 'left-full'}`}
     >
-      {DOTS}
-    </Touchable>
+      •••
+    </button>
   );
 }

@@ -7,6 +7,7 @@ import {
   type ReactElement,
 } from 'react';
 import { Platform, View } from 'react-native';
+import { DRAW_AHEAD } from '@/components/lists/drawAhead';
 import { useAccount } from '@/hooks/useAccount';
 import type { Conversation } from '@/hooks/useConversation';
 import { useControls } from '../controls';
@@ -21,8 +22,6 @@ import { useReadingPlace } from './useReadingPlace';
 
 /** How many screens from an end the next page starts to load. */
 const LOAD_AHEAD = 1.5;
-/** As on phones. In a browser FlashList would draw twice as far, at every opening. */
-const DRAW_AHEAD = 250;
 const FROM_BOTTOM = { startRenderingFromBottom: true };
 
 interface Props {

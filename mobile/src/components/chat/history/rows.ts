@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/query-core';
 import { isSameDay } from 'date-fns/isSameDay';
 import { timeOf, type ShownMessage } from '../shownMessage';
 
@@ -25,6 +26,9 @@ interface Layout {
   unreadAfter: number | null;
 }
 
+/** The list renders a cell again unless its row is the very same object as before. */
+const lastBuilt = new WeakMap<ShownMessage, Row[]>();
+
 export function buildRows(
   messages: readonly ShownMessage[],
   { myUid, inGroup, hasOlder, unreadAfter }: Layout,
@@ -50,7 +54,12 @@ export function buildRows(
       }
     }
     kinds.push(message.event ? 'system' : 'bubble');
-    return kinds.map((kind) => ({ kind, message, startsRun, endsRun }));
+    const rows = replaceEqualDeep(
+      lastBuilt.get(message),
+      kinds.map((kind) => ({ kind, message, startsRun, endsRun })),
+    );
+    lastBuilt.set(message, rows);
+    return rows;
   });
 }
 
