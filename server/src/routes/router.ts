@@ -1,6 +1,7 @@
 import { limits } from '@linnet/protocol';
 import { pickBy } from 'es-toolkit';
 import { json, Router } from 'express';
+import { refuseUnknownPath } from '../middleware/errors';
 import { accountRoutes } from './account';
 import { authRoutes } from './auth';
 import { chatRoutes } from './chats';
@@ -36,5 +37,7 @@ export function createRouter(tools: RouteTools): Router {
       else if (!response.headersSent) response.sendStatus(204);
     });
   }
-  return router;
+  // Under the API's own paths, an unknown one is refused and not taken for a link of the app's.
+  const roots = routes.map(({ name }) => `/${name.split('/')[1]}`);
+  return router.use(roots, refuseUnknownPath);
 }

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { join } from 'node:path';
+import { extname, join } from 'node:path';
 import { Router, static as serveFolder } from 'express';
 import { StartError } from '../process/StartError';
 
@@ -27,10 +27,9 @@ export function serveWebApp({ folder, googleClientId }: WebApp): Router {
   }
   router.use(serveFolder(folder));
 
-  // Any other page that a browser opens is one of the app's own links.
+  // Any other page is one of the app's own links.
   router.get('/*link', (request, response, next) => {
-    if (request.accepts(['json', 'html']) === 'html')
-      response.sendFile('index.html', { root: folder });
+    if (extname(request.path) === '') response.sendFile('index.html', { root: folder });
     else next();
   });
   return router;
