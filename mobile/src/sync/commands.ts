@@ -1,10 +1,11 @@
-import type {
-  Chat,
-  ChatReply,
-  GroupChangeBody,
-  Message,
-  NewGroupBody,
-  ProfileBody,
+import {
+  Refusal,
+  type Chat,
+  type ChatReply,
+  type GroupChangeBody,
+  type Message,
+  type NewGroupBody,
+  type ProfileBody,
 } from '@linnet/protocol';
 import type { LocalPhoto } from '@/services/services';
 import type { ChatSync } from './chatSync';
@@ -45,7 +46,11 @@ export function createCommands(core: Core, sync: ChatSync, outbox: Outbox): Comm
     // A download cannot renew the token or tell why it failed, so an ordinary call goes first.
     await api.me();
     const { token } = credentials.tokens.getState();
-    const uri = await services.photoFiles.download(services.serverUrl + photoUrl, token);
+    const uri = await services.photoFiles
+      .download(services.serverUrl + photoUrl, token)
+      .catch(() => {
+        throw new Refusal('not_found', "That photo can't be loaded. It may have been unsent.");
+      });
     return { uri, width, height };
   }
 

@@ -84,3 +84,12 @@ test('a photo reply written offline outlives a restart and the picked file, and 
   const [copy] = await cy.history(ben.chatWith(cy));
   expect((await cy.request(`GET ${copy.photoUrl}`)).status).toBe(200);
 });
+
+test('forwarding a photo that was unsent meanwhile says so, and sends nothing', async () => {
+  const { ana, phone, chatId } = await anaAndBen();
+  const { path } = await ana.send(chatId, 'look', { photoUrl: await ana.upload(await jpeg()) });
+  const [photo] = await ana.history(chatId);
+  await ana.call(`DELETE ${path}`);
+  await expect(phone.account.commands.forward(photo, [chatId])).rejects.toThrow('unsent');
+  expect(phone.account.outbox.count()).toBe(0);
+});
