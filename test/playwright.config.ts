@@ -3,6 +3,10 @@ import { findChromium } from './browser/support/chromium';
 
 export default defineConfig({
   testDir: 'browser',
+  projects: [
+    { name: 'app', testIgnore: 'release/**' },
+    { name: 'release', testMatch: 'release/*.test.ts' },
+  ],
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   // Each worker runs a server and several people's pages, and the spec's deadlines must still hold.

@@ -17,9 +17,9 @@ async function keep(uid: string, content: string) {
   return { photo, file: new File(await photoFiles.viewableUri(photo)) };
 }
 
-test("the outbox's copy of a photo outlasts the cache, until it is discarded", async () => {
+test("the outbox's copy of a photo outlasts the scratch files, until it is discarded", async () => {
   const { photo, file } = await keep('ana', 'pixels');
-  await photoFiles.clearCache();
+  await photoFiles.discardScratch();
   expect(scratchFile('picked.jpg').exists).toBe(false);
   expect(await file.text()).toBe('pixels');
 
