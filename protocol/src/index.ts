@@ -2,6 +2,7 @@ export * from './emoji';
 export * from './events';
 export * from './ids';
 export * from './limits';
+export * from './mentions';
 export * from './quote';
 export * from './refusal';
 export * from './replies';

@@ -1,4 +1,4 @@
-import { quoteOf, type Chat, type Message } from '@linnet/protocol';
+import { mentionedIn, mentionedInChat, quoteOf, type Chat } from '@linnet/protocol';
 import { compact, sumBy, uniq } from 'es-toolkit';
 import type { Cached } from './cache';
 import { newestPageOnly } from './history';
@@ -17,14 +17,8 @@ function sizeOf(value: object): number {
   return size;
 }
 
-function peopleIn({ senderId, replyTo, event, reactions = {} }: Message): string[] {
-  return compact([senderId, replyTo?.senderId, ...(event?.uids ?? []), ...Object.keys(reactions)]);
-}
-
-function peopleInRow({ id, type, memberIds, lastMessage }: Chat): string[] {
-  // A direct chat's id names the other person even after they are deleted.
-  const members = type === 'direct' ? id.split('_') : Object.keys(memberIds);
-  return [...members, ...(lastMessage ? peopleIn(lastMessage) : [])];
+function peopleInRow(chat: Chat): string[] {
+  return mentionedInChat(chat, Object.keys(chat.memberIds), chat.lastMessage);
 }
 
 /** Cuts a long preview short. Such a row's clock is set to 0, so that any fetched copy wins. */
@@ -57,7 +51,7 @@ export function boundCache({ chats, users, histories }: Cached): Cached {
   for (const { id, ...whole } of recent.slice(0, HISTORIES)) {
     const history = newestPageOnly(whole);
     const { messages } = history.latest;
-    if (reserve(messages, messages.flatMap(peopleIn), TOTAL_BYTES)) kept.histories[id] = history;
+    if (reserve(messages, messages.flatMap(mentionedIn), TOTAL_BYTES)) kept.histories[id] = history;
   }
   return kept;
 }

@@ -1,13 +1,14 @@
-import type { Chat, ChatReply, ChatsReply, Receipt } from '@linnet/protocol';
+import {
+  mentionedInChat,
+  type Chat,
+  type ChatReply,
+  type ChatsReply,
+  type Receipt,
+} from '@linnet/protocol';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Queryable } from '../../db/query';
 import type { Transaction } from '../../db/transaction';
-import {
-  mentionedIn,
-  messageRecordSql,
-  toMessage,
-  type MessageRecord,
-} from '../messages/messageRecords';
+import { messageRecordSql, toMessage, type MessageRecord } from '../messages/messageRecords';
 import { publish } from '../notices';
 import { receiptSql, unreadCountSql } from '../receipts/receiptSql';
 import { loadUserRecords, loadUsers } from '../users/userRecords';
@@ -58,10 +59,10 @@ export function chatAsSeenBy(viewerId: string, { newest, views, ...chat }: ChatR
   };
 }
 
-function peopleIn({ id, type, createdBy, receipts, newest }: ChatRecord): string[] {
-  // A direct chat's id names the other person even after they are deleted.
-  const members = type === 'direct' ? id.split('_') : receipts.map(({ uid }) => uid);
-  return [createdBy, ...members, ...(newest ? mentionedIn(toMessage(newest)) : [])];
+function peopleIn(chat: ChatRecord): string[] {
+  const { createdBy, receipts, newest } = chat;
+  const memberIds = receipts.map(({ uid }) => uid);
+  return [createdBy, ...mentionedInChat(chat, memberIds, newest && toMessage(newest))];
 }
 
 /** `which` must select only chats that the viewer is in. */

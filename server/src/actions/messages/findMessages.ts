@@ -1,9 +1,15 @@
-import { limits, searchTermsOf, type SearchQuery, type SearchReply } from '@linnet/protocol';
+import {
+  limits,
+  mentionedIn,
+  searchTermsOf,
+  type SearchQuery,
+  type SearchReply,
+} from '@linnet/protocol';
 import sql from 'sql-template-tag';
 import type { Context } from '../../context';
 import { readAsMember } from '../chats/guard';
 import { loadUsers } from '../users/userRecords';
-import { loadMessages, mentionedIn } from './messageRecords';
+import { loadMessages } from './messageRecords';
 
 /** The search text of a row of `messages`. Only a long one costs a look beyond the index. */
 const searchTextSql = sql`

@@ -1,10 +1,10 @@
-import type { ChangesReply, Message } from '@linnet/protocol';
+import { mentionedIn, type ChangesReply, type Message } from '@linnet/protocol';
 import { sortBy, unionBy } from 'es-toolkit';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Context } from '../../context';
 import { loadChat } from '../chats/chatRecords';
 import { readAsMember } from '../chats/guard';
-import { loadMessages, mentionedIn, wasRevisedSql } from './messageRecords';
+import { loadMessages, wasRevisedSql } from './messageRecords';
 
 /** Past this many, starting again from the newest page is less work for the device. */
 const MAX_CHANGES = 200;

@@ -1,10 +1,10 @@
-import { limits, type PageQuery, type PageReply } from '@linnet/protocol';
+import { limits, mentionedIn, type PageQuery, type PageReply } from '@linnet/protocol';
 import { takeRight } from 'es-toolkit';
 import sql from 'sql-template-tag';
 import type { Context } from '../../context';
 import { readAsMember } from '../chats/guard';
 import { loadUsers } from '../users/userRecords';
-import { loadMessages, mentionedIn } from './messageRecords';
+import { loadMessages } from './messageRecords';
 
 /** Every kind of page is some messages up to a point in time, and some after it. */
 function spanOf({ before, after, around, limit = Infinity }: PageQuery): {

@@ -56,8 +56,3 @@ export async function requireMessage(db: Queryable, chatId: string, id: string):
   if (message?.chatId !== chatId) throw noSuchMessage();
   return message;
 }
-
-export function mentionedIn({ senderId, replyTo, event, reactions = {} }: Message): string[] {
-  const quoted = replyTo ? [replyTo.senderId] : [];
-  return [senderId, ...quoted, ...(event?.uids ?? []), ...Object.keys(reactions)];
-}
