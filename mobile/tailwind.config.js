@@ -10,13 +10,17 @@ module.exports = {
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   future: { hoverOnlyWhenSupported: true },
-  // Each weight of a bundled font is a family of its own.
-  corePlugins: { fontWeight: false },
+  // Otherwise a browser works out fifty unused variables for every element.
+  experimental: { optimizeUniversalDefaults: true },
+  corePlugins: {
+    // Each weight of a bundled font is a family of its own.
+    fontWeight: false,
+    // React Native for Web resets its own elements, and more cheaply.
+    preflight: false,
+  },
   theme: {
     colors: {
       transparent: 'transparent',
-      // Tailwind's reset gives placeholders this colour.
-      gray: { 400: variables.muted },
       ...mapKeys(variables, (_, token) => kebabCase(token)),
     },
     fontFamily: {

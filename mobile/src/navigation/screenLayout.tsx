@@ -13,7 +13,7 @@ function HiddenWhileCovered({ children }: PropsWithChildren): ReactElement {
     <View
       aria-hidden={covered}
       collapsable={false}
-      className={`flex-1 ${covered ? 'web:invisible' : ''}`}
+      className={`flex-1 ${covered ? 'web:[content-visibility:hidden]' : ''}`}
     >
       {children}
     </View>

@@ -6,6 +6,7 @@ import { ComposerPanel } from '@/components/chat/composer/ComposerPanel';
 import { ControlsContext, createControls } from '@/components/chat/controls';
 import { ConversationHeader } from '@/components/chat/ConversationHeader';
 import { History } from '@/components/chat/history/History';
+import { MessageGestures } from '@/components/chat/history/MessageGestures';
 import { MessageOverlay } from '@/components/chat/sheets/MessageOverlay';
 import { Screen } from '@/components/ui/Screen';
 import { useReading } from '@/hooks/useReading';
@@ -28,7 +29,9 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>): Reac
           keyboardVerticalOffset={-insets.bottom}
           style={{ flex: 1 }}
         >
-          <History opening={route.params} />
+          <MessageGestures>
+            <History opening={route.params} />
+          </MessageGestures>
           <ComposerPanel />
         </KeyboardAvoidingView>
         <MessageOverlay />

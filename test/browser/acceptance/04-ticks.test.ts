@@ -10,17 +10,16 @@ test('4: one tick while Ben is offline, two once he is online, coloured once he 
   const anaPage = await open(ana, `/c/${ana.chatWith(ben)}`);
   await expect(anaPage.getByText('No messages yet')).toBeVisible();
   const tick = tickOf(anaPage, 'hi');
-  const glyph = tick.locator('div').first();
 
   await write(anaPage, 'hi');
   await expect(tick).toHaveAccessibleName('Sent');
 
   const benPage = await open(ben);
   await expect(tick).toHaveAccessibleName('Delivered');
-  const plain = await glyph.evaluate((ticks) => getComputedStyle(ticks).color);
+  const plain = await tick.evaluate((ticks) => getComputedStyle(ticks).color);
 
   await benPage.getByText('hi', { exact: true }).click();
   await expect(tick).toHaveAccessibleName('Read');
-  await expect(glyph).not.toHaveCSS('color', plain);
+  await expect(tick).not.toHaveCSS('color', plain);
   await expect(bubble(anaPage, 'hi')).toHaveAccessibleName(/^You: hi, \d+:\d\d\s[AP]M, Read$/);
 });

@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { range } from 'es-toolkit';
 import { bubble, button, header, messageList, write } from '../support/conversation';
 import { holdRequest, sendNotes, test } from './scene';
 
@@ -34,7 +35,7 @@ test('neither an older page nor a new message moves what is being read', async (
   await reading.hover();
   const [top, height] = [await topOf(reading), await heightOfHistory(page)];
   await (await olderPage).continue();
-  await expect.poll(() => heightOfHistory(page)).toBeGreaterThan(height * 1.5);
+  await expect.poll(() => heightOfHistory(page)).toBeGreaterThan(height + 1000);
   expect(await topOf(reading)).toBe(top);
 
   const heightOfTwoPages = await heightOfHistory(page);
@@ -52,6 +53,45 @@ test('neither an older page nor a new message moves what is being read', async (
   await expect(bubble(page, 'note 150')).toBeInViewport();
 });
 
+test('each turn of the wheel moves uneven messages by just that much, page after page', async ({
+  scene,
+}) => {
+  const { ana, chatId, openChat } = scene;
+  for (const number of range(120)) {
+    await ana.send(chatId, `note ${number}${'\nmore'.repeat(number % 23 ? number % 2 : 25)}`);
+  }
+  const page = await openChat(ana);
+  await bubble(page, 'note 118').hover();
+  const roomAbove = () => messageList(page).evaluate((list) => list.scrollTop);
+  const labelNearTop = () =>
+    page.getByRole('article').evaluateAll((bubbles) => {
+      const topOf = (bubble) => bubble.getBoundingClientRect().top;
+      const lowestFirst = bubbles.sort((a, b) => topOf(b) - topOf(a));
+      return lowestFirst.find((bubble) => topOf(bubble) < 200).ariaLabel;
+    });
+
+  while (await bubble(page, 'note 2').isHidden()) {
+    await expect.poll(roomAbove).toBeGreaterThanOrEqual(500);
+    const reading = page.getByRole('article', { name: await labelNearTop() });
+    const top = await topOf(reading);
+    await page.mouse.wheel(0, -500);
+    await expect.poll(() => topOf(reading)).toBe(top + 500);
+  }
+});
+
+test('opens at the very end of a last message that is taller than the screen', async ({
+  scene,
+}) => {
+  const { ana, ben, chatId, openChat } = scene;
+  await ana.send(chatId, 'A tall one\n'.repeat(60));
+  const page = await openChat(ana);
+  await expect(messageList(page).getByRole('img', { name: 'Sent' })).toBeInViewport();
+
+  await ben.send(chatId, 'news');
+  await expect(bubble(page, 'news')).toBeInViewport();
+  await expect(button(page, 'Jump to latest')).toBeHidden();
+});
+
 test('opens at the unread divider, and reads on from there to the end', async ({ scene }) => {
   const { ana, ben, chatId, openChat } = scene;
   const notes = await sendNotes(ben, chatId, 1, 110);
@@ -64,6 +104,30 @@ test('opens at the unread divider, and reads on from there to the end', async ({
   expect(await topOf(bubble(page, 'note 31'))).toBeGreaterThan(await topOf(divider));
 
   await scrollTo(page, bubble(page, 'note 110'), 800);
+});
+
+test('a chat with a few unread opens on a full screen, which holds still as older rows come', async ({
+  scene: { ana, ben, chatId },
+  open,
+}) => {
+  const notes = await sendNotes(ben, chatId, 1, 45);
+  await ana.emit('receipt', { chatId, readUpTo: notes[42].serverAt });
+  const page = await open(ana);
+  await expect(page.getByText('note 45')).toBeVisible();
+
+  const sights = page.evaluate(async () => {
+    const topOf = (note) =>
+      document.querySelector(`article[aria-label*="note ${note},"]`)?.getBoundingClientRect().top;
+    const seen = new Set();
+    while (topOf(10) === undefined) {
+      await new Promise(requestAnimationFrame);
+      if (topOf(45) !== undefined) seen.add(`${topOf(35)} to ${topOf(45)}`);
+    }
+    return [...seen];
+  });
+  await page.getByText('note 45').click();
+  expect(await sights).toHaveLength(1);
+  await expect(bubble(page, 'note 45')).toBeInViewport();
 });
 
 test('a tap on a quote jumps to an original that was never loaded, and sending comes back', async ({

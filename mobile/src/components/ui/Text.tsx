@@ -34,23 +34,24 @@ const colors = {
 
 export type TextColor = keyof typeof colors;
 
-interface Props extends TextProps {
+interface Face {
   size?: keyof typeof sizes;
   weight?: keyof typeof weights;
   color?: TextColor;
 }
 
+export function textClasses({ size = 16, weight = 'regular', color = 'ink' }: Face): string {
+  return `${sizes[size]} ${weights[weight]} ${colors[color]}`;
+}
+
 export function Text({
-  size = 16,
-  weight = 'regular',
-  color = 'ink',
+  size,
+  weight,
+  color,
   className = '',
   ...props
-}: Props): ReactElement {
+}: Face & TextProps): ReactElement {
   return (
-    <NativeText
-      className={`${sizes[size]} ${weights[weight]} ${colors[color]} ${className}`}
-      {...props}
-    />
+    <NativeText className={`${textClasses({ size, weight, color })} ${className}`} {...props} />
   );
 }

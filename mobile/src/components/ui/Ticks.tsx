@@ -1,8 +1,9 @@
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import type { TickState } from '@linnet/protocol';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useColors } from '@/theme/useTheme';
 import { tickLabels } from '@/wording/ticks';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
 
 const icons: Record<TickState, IconName> = {
   pending: 'schedule',
@@ -11,30 +12,28 @@ const icons: Record<TickState, IconName> = {
   read: 'done-all',
 };
 
+// Android draws no shadow that has no radius.
+const SECOND_STROKE = { textShadowOffset: { width: 0, height: 1 }, textShadowRadius: 0.01 };
+
 interface Props {
   state: TickState;
   size?: number;
 }
 
-/** Read ticks are drawn twice, and so heavier, for eyes that cannot tell them by their hue. */
+/** Read ticks are heavier, for eyes that cannot tell them by their hue. */
 export const Ticks = memo(function Ticks({ state, size = 16 }: Props): ReactElement {
-  const glyph = (
-    <Icon
-      name={icons[state]}
-      size={state === 'pending' ? size - 3 : size}
-      color={state === 'read' ? 'accentText' : 'muted'}
-    />
-  );
+  const color = useColors()[state === 'read' ? 'accentText' : 'muted'];
   return (
-    <View
-      accessible
+    <MaterialIcons
       role="img"
       aria-label={tickLabels[state]}
-      className="items-center justify-center"
-      style={{ width: size, height: size }}
-    >
-      {glyph}
-      {state === 'read' && <View className="absolute top-px">{glyph}</View>}
-    </View>
+      name={icons[state]}
+      size={state === 'pending' ? size - 3 : size}
+      color={color}
+      style={[
+        { width: size, lineHeight: size, textAlign: 'center' },
+        state === 'read' && { ...SECOND_STROKE, textShadowColor: color },
+      ]}
+    />
   );
 });

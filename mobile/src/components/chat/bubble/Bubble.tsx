@@ -1,10 +1,15 @@
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { photoRatio, type ShownMessage } from '../shownMessage';
 import { BubbleFrame } from './BubbleFrame';
 import { BubblePhoto } from './BubblePhoto';
 import { BubbleQuote } from './BubbleQuote';
 import { BubbleText } from './BubbleText';
+import { OptionsButton } from './OptionsButton';
 import { Stamp } from './Stamp';
+
+// On a phone NativeWind would make a group a Pressable, which hides the bubble's actions.
+const HOVER_GROUP = Platform.OS === 'web' ? 'group' : '';
 
 export function Bubble({ message, own }: { message: ShownMessage; own: boolean }): ReactElement {
   const ratio = photoRatio(message);
@@ -13,7 +18,7 @@ export function Bubble({ message, own }: { message: ShownMessage; own: boolean }
     <BubbleFrame
       message={message}
       own={own}
-      className={`max-w-full rounded-[18px] ${ground} ${ratio ? 'w-64' : ''}`}
+      className={`${HOVER_GROUP} relative max-w-[85%] rounded-[18px] ${ground} ${ratio ? 'w-64' : ''}`}
     >
       {message.replyToId !== undefined && <BubbleQuote quote={message.replyTo} />}
       {ratio !== null && <BubblePhoto message={message} ratio={ratio} />}
@@ -26,6 +31,7 @@ export function Bubble({ message, own }: { message: ShownMessage; own: boolean }
       ) : (
         <BubbleText message={message} own={own} first={!ratio && !message.replyToId} />
       )}
+      {Platform.OS === 'web' && !message.unsent && <OptionsButton message={message} own={own} />}
     </BubbleFrame>
   );
 }

@@ -1,22 +1,34 @@
-import { compact } from 'es-toolkit';
-import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { compact, pick } from 'es-toolkit';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, View } from 'react-native';
 import { useTickState } from '@/hooks/useTickState';
 import { useControls } from '../controls';
 import { photoRatio, type ShownMessage } from '../shownMessage';
 import { useSenderName } from '../useSenderName';
 import { spokenMessage } from './spokenMessage';
 
-interface Props extends ViewProps {
+interface Props {
   message: ShownMessage;
-  own: boolean;
+  className: string;
+  children: ReactNode;
 }
 
-/** A bubble as a screen reader meets it: one stop, with an action for each thing in it to tap. */
-export function BubbleFrame({ message, own, ...view }: Props): ReactElement {
-  const controls = useControls();
+/** A bubble as a screen reader meets it. */
+export function BubbleFrame({ message, own, ...frame }: Props & { own: boolean }): ReactElement {
   const sender = useSenderName(message.senderId);
   const tick = useTickState(message);
+  const label = spokenMessage(message, sender, own ? tick : null);
+
+  return Platform.OS === 'web' ? (
+    <article aria-label={label} {...frame} />
+  ) : (
+    <OneStop message={message} label={label} {...frame} />
+  );
+}
+
+/** On a phone it is one stop, with an action for each thing in it to tap. */
+function OneStop({ message, label, ...view }: Props & { label: string }): ReactElement {
+  const controls = useControls();
   const { replyTo } = message;
 
   const actions = compact([
@@ -41,8 +53,8 @@ export function BubbleFrame({ message, own, ...view }: Props): ReactElement {
     <View
       accessible
       role="article"
-      aria-label={spokenMessage(message, sender, own ? tick : null)}
-      accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
+      aria-label={label}
+      accessibilityActions={actions.map((action) => pick(action, ['name', 'label']))}
       onAccessibilityAction={({ nativeEvent }) =>
         actions.find(({ name }) => name === nativeEvent.actionName)?.run()
       }

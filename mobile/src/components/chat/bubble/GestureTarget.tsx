@@ -1,5 +1,5 @@
 import { useId, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Icon } from '@/components/ui/Icon';
 import { useGestures } from '../history/gestures';
@@ -7,11 +7,12 @@ import type { ShownMessage } from '../shownMessage';
 
 interface Props {
   message: ShownMessage;
+  style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** Turns the list's gestures on this message when it is touched, and slides along with a swipe. */
-export function GestureTarget({ message, children }: Props): ReactElement {
+export function GestureTarget({ message, style, children }: Props): ReactElement {
   const { aimAt, slidingRow, offset } = useGestures();
   const [swiping, setSwiping] = useState(false);
   // Not the message's id, or recycling the row would make its style anew.
@@ -22,7 +23,7 @@ export function GestureTarget({ message, children }: Props): ReactElement {
 
   return (
     <Animated.View
-      style={slide}
+      style={[style, slide]}
       onStartShouldSetResponderCapture={() => aimAt({ rowId, message, setSwiping })}
     >
       {swiping && (

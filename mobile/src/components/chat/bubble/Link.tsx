@@ -13,7 +13,12 @@ export function Link({ text, href }: { text: string; href: string }): ReactEleme
 
   // With an `href`, a browser makes it a real link that a keyboard can follow and a menu can copy.
   return (
-    <Text role="link" {...{ href }} onPress={follow} className="text-accent-text underline">
+    <Text
+      role="link"
+      {...{ href }}
+      onPress={follow}
+      className="text-accent-text underline web:[font:inherit]"
+    >
       {text}
     </Text>
   );

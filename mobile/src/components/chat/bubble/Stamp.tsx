@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { PixelRatio, Platform, View } from 'react-native';
-import { Text } from '@/components/ui/Text';
+import { PixelRatio, Platform } from 'react-native';
+import { PlainText, PlainView } from '@/components/ui/plain';
+import { textClasses } from '@/components/ui/Text';
 import { clockTime } from '@/wording/time';
 import { LiveTicks } from '../LiveTicks';
 import { timeOf, type ShownMessage } from '../shownMessage';
@@ -18,12 +19,12 @@ interface Props {
 /** The time in a bubble's corner, with the ticks if the message is your own. */
 export function Stamp({ message, own, className }: Props & { className: string }): ReactElement {
   return (
-    <View className={`absolute bottom-2.5 flex-row items-center gap-1 ${className}`}>
-      <Text size={12} color="muted">
+    <PlainView className={`absolute bottom-2.5 flex flex-row items-center gap-1 ${className}`}>
+      <PlainText className={textClasses({ size: 12, color: 'muted' })}>
         {stampText(message)}
-      </Text>
+      </PlainText>
       {own && <LiveTicks message={message} />}
-    </View>
+    </PlainView>
   );
 }
 
@@ -32,7 +33,8 @@ export function RoomForStamp({ message, own }: Props): ReactElement {
   // Android itself scales a view that is inside a text.
   const scale = Platform.OS === 'android' ? 1 : PixelRatio.getFontScale();
   const textWidth = stampText(message).length * LETTER_WIDTH * scale;
-  return <View style={{ width: GAP + textWidth + (own ? TICKS_WIDTH : 0), height: 1 }} />;
+  const width = GAP + textWidth + (own ? TICKS_WIDTH : 0);
+  return <PlainView className="h-px web:inline-block" style={{ width }} />;
 }
 
 function stampText(message: ShownMessage): string {

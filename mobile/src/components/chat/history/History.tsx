@@ -7,7 +7,6 @@ import { useConversation } from '@/hooks/useConversation';
 import { usePeerId } from '@/hooks/usePeer';
 import { useControls } from '../controls';
 import { showWaiting } from '../shownMessage';
-import { MessageGestures } from './MessageGestures';
 import { MessageList } from './MessageList';
 import { buildRows } from './rows';
 import { useLanding, type Opening } from './useLanding';
@@ -28,9 +27,12 @@ export function History({ opening }: { opening: Opening }): ReactElement {
   if (status === 'loading' && pending.length === 0) return <LoadingState />;
   if (rows.length > 0) {
     return (
-      <MessageGestures key={`${status}/${jumps}`}>
-        <MessageList conversation={conversation} rows={rows} {...landing} />
-      </MessageGestures>
+      <MessageList
+        key={`${status}/${jumps}`}
+        conversation={conversation}
+        rows={rows}
+        {...landing}
+      />
     );
   }
   if (status === 'error') {

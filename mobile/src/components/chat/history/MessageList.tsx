@@ -3,26 +3,28 @@ import {
   useCallback,
   useImperativeHandle,
   useLayoutEffect,
+  useReducer,
   useRef,
   type ReactElement,
 } from 'react';
 import { Platform, View } from 'react-native';
-import { DRAW_AHEAD } from '@/components/lists/drawAhead';
-import { useAccount } from '@/hooks/useAccount';
 import type { Conversation } from '@/hooks/useConversation';
 import { useControls } from '../controls';
 import { HistoryEdge } from './HistoryEdge';
 import { HistoryRow } from './HistoryRow';
 import { JumpToLatest } from './JumpToLatest';
 import { keyOf, type Row } from './rows';
+import type { Stretch } from './stretches';
 import { TypingDots } from './TypingDots';
 import { useFollowing } from './useFollowing';
 import type { Destination, Place } from './useLanding';
-import { useReadingPlace } from './useReadingPlace';
+import { REACH, useStretches } from './useStretches';
 
-/** How many screens from an end the next page starts to load. */
+/** How many screens from the end a newer page starts to load. */
 const LOAD_AHEAD = 1.5;
 const FROM_BOTTOM = { startRenderingFromBottom: true };
+/** Otherwise the list would start at the top of its last stretch. */
+const PAST_THE_END = { viewOffset: 1_000_000 };
 
 interface Props {
   conversation: Conversation;
@@ -32,12 +34,17 @@ interface Props {
 }
 
 export function MessageList({ conversation, rows, place, jump }: Props): ReactElement {
-  const { hasOlder, hasNewer, loadOlder, loadNewer, loading } = conversation;
-  const { uid } = useAccount();
-  const firstIndex = indexOf(place, rows);
-  const list = useRef<FlashListRef<Row>>(null);
-  const { scrolledUp, follow, onScroll } = useFollowing(list, firstIndex === undefined, hasNewer);
-  const notePlace = useReadingPlace(list, rows);
+  const { hasOlder, hasNewer, loadNewer, loading } = conversation;
+  const list = useRef<FlashListRef<Stretch>>(null);
+  const landing = rowAt(place, rows);
+  const { stretches, cellOf, onLoad, growNearTop } = useStretches(
+    list,
+    rows,
+    landing,
+    conversation,
+  );
+  const startIndex = useStartIndex(stretches, landing ?? rows.at(-1)!);
+  const { scrolledUp, follow, onScroll } = useFollowing(list, !landing, hasNewer);
 
   // A size change is reported a frame late, and a new message should not wait for that.
   useLayoutEffect(() => queueMicrotask(follow), [follow, rows.length]);
@@ -49,8 +56,14 @@ export function MessageList({ conversation, rows, place, jump }: Props): ReactEl
     },
   }));
 
-  const renderRow = useCallback(
-    ({ item }: { item: Row }) => <HistoryRow {...item} sought={item.message.serverAt === place} />,
+  const renderStretch = useCallback(
+    ({ item }: { item: Stretch }) => (
+      <View className="web:[touch-action:pan-y]">
+        {item.map((row, slot) => (
+          <HistoryRow key={slot} {...row} sought={row.message.serverAt === place} />
+        ))}
+      </View>
+    ),
     [place],
   );
 
@@ -60,22 +73,22 @@ export function MessageList({ conversation, rows, place, jump }: Props): ReactEl
         ref={list}
         role="region"
         aria-label="Messages"
-        data={rows}
-        drawDistance={DRAW_AHEAD}
-        renderItem={renderRow}
-        keyExtractor={keyOf}
-        getItemType={({ kind, message }) => `${kind}/${message.senderId === uid}`}
-        initialScrollIndex={firstIndex}
+        data={stretches}
+        drawDistance={REACH}
+        renderItem={renderStretch}
+        keyExtractor={([first]) => (first ? keyOf(first) : 'end')}
+        getItemType={cellOf}
+        initialScrollIndex={startIndex}
+        initialScrollIndexParams={landing ? undefined : PAST_THE_END}
         maintainVisibleContentPosition={FROM_BOTTOM}
+        onLoad={onLoad}
         onLayout={follow}
         onContentSizeChange={follow}
         onScroll={(event) => {
           onScroll(event);
-          notePlace();
+          growNearTop();
         }}
         // An end is reported only once, so not while a load would make it go unheard.
-        onStartReached={loading ? undefined : loadOlder}
-        onStartReachedThreshold={LOAD_AHEAD}
         onEndReached={loading ? undefined : loadNewer}
         onEndReachedThreshold={LOAD_AHEAD}
         keyboardShouldPersistTaps="handled"
@@ -90,8 +103,18 @@ export function MessageList({ conversation, rows, place, jump }: Props): ReactEl
   );
 }
 
+/**
+ * FlashList's first frame has nothing above the index that it starts at. So it starts drawing at the
+ * top, and hears of the real index before anything is painted.
+ */
+function useStartIndex(stretches: Stretch[], row: Row): number {
+  const [hasBegun, begin] = useReducer(() => true, false);
+  useLayoutEffect(() => begin(), []);
+  return hasBegun ? stretches.findLastIndex((stretch) => stretch.includes(row)) : 0;
+}
+
 /** The first of that message's rows, so its headings show. Undefined stands for the list's end. */
-function indexOf(place: Place, rows: Row[]): number | undefined {
+function rowAt(place: Place, rows: Row[]): Row | undefined {
   const target = rows.find(({ kind, message }) => kind === place || message.serverAt === place);
-  return target && rows.findIndex(({ message }) => message === target.message);
+  return target && rows.find(({ message }) => message === target.message);
 }

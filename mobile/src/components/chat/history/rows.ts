@@ -1,4 +1,3 @@
-import { replaceEqualDeep } from '@tanstack/query-core';
 import { isSameDay } from 'date-fns/isSameDay';
 import { timeOf, type ShownMessage } from '../shownMessage';
 
@@ -26,8 +25,18 @@ interface Layout {
   unreadAfter: number | null;
 }
 
-/** The list renders a cell again unless its row is the very same object as before. */
-const lastBuilt = new WeakMap<ShownMessage, Row[]>();
+/** All that a message's rows depend on, besides the message itself. */
+interface Setting {
+  previous: ShownMessage | undefined;
+  next: ShownMessage | undefined;
+  /** Whether the oldest loaded message needs headings shows only with the page before it. */
+  canBeHeaded: boolean;
+  startsUnread: boolean;
+  showsSender: boolean;
+}
+
+/** With thousands of messages loaded, a new one must not make them all be worked out again. */
+const built = new WeakMap<ShownMessage, { setting: Setting; rows: Row[] }>();
 
 export function buildRows(
   messages: readonly ShownMessage[],
@@ -38,29 +47,44 @@ export function buildRows(
   );
 
   return messages.flatMap((message, index) => {
-    const previous = messages[index - 1];
-    const next = messages[index + 1];
-    const startsUnread = message === firstUnread;
-    const startsRun = startsUnread || !previous || !continuesRun(previous, message);
-    const endsRun = next !== undefined && !continuesRun(message, next);
-
-    const kinds: Row['kind'][] = [];
-    // Whether the oldest loaded message needs headings shows only with the page before it.
-    if (previous || !hasOlder) {
-      if (!previous || startsDay(previous, message)) kinds.push('day');
-      if (startsUnread) kinds.push('unread');
-      if (inGroup && startsRun && !message.event && message.senderId !== myUid) {
-        kinds.push('sender');
-      }
-    }
-    kinds.push(message.event ? 'system' : 'bubble');
-    const rows = replaceEqualDeep(
-      lastBuilt.get(message),
-      kinds.map((kind) => ({ kind, message, startsRun, endsRun })),
-    );
-    lastBuilt.set(message, rows);
+    const setting: Setting = {
+      previous: messages[index - 1],
+      next: messages[index + 1],
+      canBeHeaded: index > 0 || !hasOlder,
+      startsUnread: message === firstUnread,
+      showsSender: inGroup && !message.event && message.senderId !== myUid,
+    };
+    const known = built.get(message);
+    if (known && isSameSetting(known.setting, setting)) return known.rows;
+    const rows = rowsOf(message, setting);
+    built.set(message, { setting, rows });
     return rows;
   });
+}
+
+function isSameSetting(one: Setting, other: Setting): boolean {
+  return (
+    one.previous === other.previous &&
+    one.next === other.next &&
+    one.canBeHeaded === other.canBeHeaded &&
+    one.startsUnread === other.startsUnread &&
+    one.showsSender === other.showsSender
+  );
+}
+
+function rowsOf(message: ShownMessage, setting: Setting): Row[] {
+  const { previous, next, canBeHeaded, startsUnread, showsSender } = setting;
+  const startsRun = startsUnread || !previous || !continuesRun(previous, message);
+  const endsRun = next !== undefined && !continuesRun(message, next);
+
+  const kinds: Row['kind'][] = [];
+  if (canBeHeaded) {
+    if (!previous || startsDay(previous, message)) kinds.push('day');
+    if (startsUnread) kinds.push('unread');
+    if (showsSender && startsRun) kinds.push('sender');
+  }
+  kinds.push(message.event ? 'system' : 'bubble');
+  return kinds.map((kind) => ({ kind, message, startsRun, endsRun }));
 }
 
 /** A waiting message sits last even if it was written days ago, and must not repeat that day. */

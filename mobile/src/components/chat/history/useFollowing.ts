@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useRef, useState, type RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
-import type { Row } from './rows';
+import type { Stretch } from './stretches';
 
 /** This close to its end, the list is at its end. */
 const SLACK = 8;
@@ -18,7 +18,7 @@ interface Following {
  * goes by distance alone, and so lets go when messages come faster than it scrolls.
  */
 export function useFollowing(
-  list: RefObject<FlashListRef<Row> | null>,
+  list: RefObject<FlashListRef<Stretch> | null>,
   startsAtEnd: boolean,
   hasNewer: boolean,
 ): Following {

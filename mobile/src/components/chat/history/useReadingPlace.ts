@@ -1,41 +1,29 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffectEvent, useLayoutEffect, useRef, type RefObject } from 'react';
+import { useLayoutEffect, useRef, type RefObject } from 'react';
 import { Platform } from 'react-native';
-import { keyOf, type Row } from './rows';
+import type { Stretch } from './stretches';
 
 /**
- * Puts the top row back exactly after an older page: FlashList can be out by part of a tall bubble.
- * Only in a browser, since on a phone setting the offset would stop a fling.
- * Returns the function that notes the place, to call on every scroll.
+ * Keeps the place exactly when a cut adds a stretch at the top. In a browser FlashList scrolls before
+ * its content has grown, which near the end falls short. Returns the function that notes the place.
  */
 export function useReadingPlace(
-  list: RefObject<FlashListRef<Row> | null>,
-  rows: Row[],
+  list: RefObject<FlashListRef<Stretch> | null>,
+  cuts: number[],
 ): () => void {
-  const place = useRef({ key: '', scrolledPast: 0 });
-  const oldestId = rows[0]?.message.id;
-
-  const restore = useEffectEvent(() => {
-    const { key, scrolledPast } = place.current;
-    const index = rows.findIndex((row) => keyOf(row) === key);
-    // By then the list has measured its rows, and nothing has been painted.
-    queueMicrotask(() => {
-      const layout = list.current?.getLayout(index);
-      if (layout)
-        list.current?.scrollToOffset({ offset: layout.y + scrolledPast, animated: false });
-    });
-  });
+  const place = useRef<number>(undefined);
 
   useLayoutEffect(() => {
-    if (Platform.OS === 'web') restore();
-  }, [oldestId]);
+    // By then the list has measured the stretch, and nothing has been painted.
+    queueMicrotask(() => {
+      if (!list.current || place.current === undefined) return;
+      const added = list.current.getLayout(0)?.height ?? 0;
+      list.current.scrollToOffset({ offset: place.current + added, animated: false });
+    });
+  }, [list, cuts]);
 
   return () => {
-    if (!list.current) return;
-    const index = list.current.getFirstVisibleIndex();
-    const row = rows[index];
-    const layout = list.current.getLayout(index);
-    const offset = list.current.getAbsoluteLastScrollOffset();
-    if (row && layout) place.current = { key: keyOf(row), scrolledPast: offset - layout.y };
+    if (Platform.OS !== 'web' || !list.current) return;
+    place.current = (list.current.getScrollableNode() as HTMLElement).scrollTop;
   };
 }

@@ -1,0 +1,67 @@
+import { chunk } from 'es-toolkit';
+import type { Row } from './rows';
+
+/** Rows that the list places as one item, since placing costs several times what drawing one does. */
+export type Stretch = Row[];
+
+const USUAL_ROWS = 15;
+/** A few rows left over join the stretch beside them. */
+const MOST_ROWS = 24;
+/** What the header, the composer and the room for typing dots take of the window, at least. */
+const AROUND_LIST = 140;
+
+interface Size {
+  width: number;
+  height: number;
+}
+
+/** Headings come just before their message, so those that a message gains later stay above a cut. */
+function positionOf({ kind, message: { serverAt = Infinity } }: Row): number {
+  return kind === 'bubble' || kind === 'system' ? serverAt : serverAt - 0.5;
+}
+
+function countBefore(rows: Row[], position: number): number {
+  const index = rows.findIndex((row) => positionOf(row) >= position);
+  return index < 0 ? rows.length : index;
+}
+
+/** On the low side, so that no blank shows while the rows above are on their way. */
+function roughHeight({ kind, message, endsRun }: Row, width: number): number {
+  const extraLines = Math.floor((message.text.length * 9) / width);
+  return kind === 'bubble' ? 48 + 22 * extraLines + (endsRun ? 9 : 0) : 18;
+}
+
+/** Leaves just enough rows below it to fill the screen, so that a chat opens on no more than those. */
+function cutAboveLastScreen(rows: Row[], window: Size): number {
+  let cut = 0;
+  let filled = 0;
+  for (const row of rows.slice(0, countBefore(rows, Infinity)).reverse()) {
+    cut = positionOf(row);
+    filled += roughHeight(row, window.width);
+    if (filled >= window.height - AROUND_LIST) break;
+  }
+  return cut;
+}
+
+/** Where the stretch that ends at this cut starts, if any rows come before it. */
+export function cutBefore(rows: Row[], cut: number): number | undefined {
+  const count = countBefore(rows, cut);
+  return count > 0 ? positionOf(rows[count > MOST_ROWS ? count - USUAL_ROWS : 0]!) : undefined;
+}
+
+/** From the row to land on, or from higher up if what follows it would not fill the screen. */
+export function openingCuts(rows: Row[], landing: Row | undefined, window: Size): number[] {
+  const lastScreen = cutAboveLastScreen(rows, window);
+  const cut = landing ? positionOf(landing) : lastScreen;
+  return lastScreen < cut ? [lastScreen, cut] : [cut];
+}
+
+/** Leaves out the rows before the first cut. */
+export function cutIntoStretches(rows: Row[], cuts: number[]): Stretch[] {
+  const parts: Row[][] = [];
+  for (const row of rows) {
+    while (parts.length < cuts.length && positionOf(row) >= cuts[parts.length]!) parts.push([]);
+    parts.at(-1)?.push(row);
+  }
+  return parts.flatMap((part) => chunk(part, MOST_ROWS));
+}
