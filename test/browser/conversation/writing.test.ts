@@ -114,3 +114,27 @@ test('there is no composer once the other person has deleted their account', asy
   await expect(bubble(page, 'Noted')).toContainText('Message deleted');
   await expect(page.getByText('My secret')).toHaveCount(0);
 });
+
+test('a finger on Send sends once and leaves the focus in the field, unless it slides off', async ({
+  scene: { ana, ben, chatId },
+  open,
+}) => {
+  const page = await open(ana, `/c/${chatId}`, { hasTouch: true, isMobile: true });
+  const screen = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) =>
+    screen.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await composer(page).fill('On second');
+  await composer(page).evaluate((field) => (field.onblur = () => (field.dataset.left = 'yes')));
+
+  const { x, y } = await button(page, 'Send').boundingBox();
+  await touch('touchStart', { x: x + 20, y: y + 20 });
+  await touch('touchMove', { x: x - 60, y: y + 20 });
+  await touch('touchEnd');
+  await page.keyboard.type(' thoughts');
+  await button(page, 'Send').tap();
+  await expect(tickOf(page, 'On second thoughts')).toHaveAccessibleName('Sent');
+
+  const { messages } = await ben.call(`GET /chats/${chatId}/messages`);
+  expect(messages.map(({ text }) => text)).toEqual(['On second thoughts']);
+  await expect(composer(page)).not.toHaveAttribute('data-left');
+});

@@ -9,6 +9,7 @@ import { usePhotoPicker } from '@/hooks/usePhotoPicker';
 import { isUnsaved, useControls } from '../controls';
 import { Attachments } from './Attachments';
 import { MessageField } from './MessageField';
+import { SendButton } from './SendButton';
 import { useComposition } from './useComposition';
 import { usePastedPhoto } from './usePastedPhoto';
 
@@ -69,14 +70,7 @@ function Writing(): ReactElement {
         )}
         <MessageField value={text} onChangeText={change} onEnter={submitIfReady} />
       </View>
-      <IconButton
-        icon={action === 'Send' ? 'send' : 'check'}
-        label={action}
-        color="accentText"
-        size={26}
-        disabled={!ready}
-        onPress={submitIfReady}
-      />
+      <SendButton action={action} disabled={!ready} onPress={submitIfReady} />
     </>
   );
 }
