@@ -1,7 +1,6 @@
-import { createServer } from 'node:http';
 import { signOutIdleDevices } from './actions/auth/signOut';
 import { sweepPhotos } from './actions/media/discardPhotos';
-import { createApp } from './app';
+import { createApp, createHttpServer } from './app';
 import { openContext } from './context';
 import type { GoogleVerifier } from './google';
 import { createRateLimits } from './middleware/rateLimits';
@@ -28,9 +27,7 @@ export async function startServer(parts: ServerParts): Promise<Running> {
 
   const context = await openContext(settings);
   const spend = createRateLimits(settings.RATE_LIMIT_FACTOR);
-  const app = createApp(parts, { context, spend, verifyGoogleToken });
-  // Longer than a proxy keeps an idle connection, or it could reuse one just as we close it.
-  const http = createServer({ keepAliveTimeout: 130_000 }, app);
+  const http = createHttpServer(createApp(parts, { context, spend, verifyGoogleToken }));
   const realtime = await openRealtime(context, settings.DATABASE_URL, spend);
   realtime.attach(http);
   const stopSweeping = await repeat(SWEEP_INTERVAL, context.log, async () => {

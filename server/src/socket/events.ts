@@ -10,7 +10,7 @@ import type { Allowance } from '../middleware/rateLimits';
 import { parse } from '../refusals';
 
 /** Nobody waits on a receipt or a typing signal, so they gather into large batches. */
-const GATHERED: Pace = { pause: 80, maxBatch: 5000 };
+const GATHERED: Pace = { pause: 50, maxBatch: 5000 };
 
 interface EventRoute {
   allowance: Allowance;

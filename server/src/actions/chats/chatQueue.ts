@@ -29,7 +29,7 @@ export function keepRefusal(error: unknown): Refusal {
  * Batches jobs that write to chats, keeping their order within each chat. A job resolves only after
  * its commit. A batch that waits for one chat makes all its jobs wait, so jobs go down four lanes:
  *
- * - `express` skips the chats that someone holds, which is rare and nearly always for a moment;
+ * - `express` skips the chats that someone holds, which is nearly always for a moment;
  * - `brief` waits out that moment;
  * - `sorting` frees the jobs that only shared a batch with a chat that is held for long;
  * - `patient` waits as long as it takes, such as for an account's deletion.
@@ -48,7 +48,7 @@ export function createChatQueue<Job extends { chatId: string }, Result>(
         if (lockTimeout) tx.write(sql`select set_config('lock_timeout', ${lockTimeout}, true)`);
         return action(tx, jobs, attempt);
       });
-    return new Lane(run, attempt.isRetry ? { ...pace, pause: 0 } : pace, next);
+    return new Lane(run, pace, next);
   }
 
   const patient = lane({ mode: 'wait', isRetry: true });

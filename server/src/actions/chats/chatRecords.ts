@@ -42,20 +42,26 @@ function loadChatRecords(db: Queryable, which: Sql, viewerIds: string[]): Promis
 }
 
 function uidSet(uids: string[]): Record<string, true> {
-  return Object.fromEntries(uids.map((uid) => [uid, true]));
+  // For a plain object, V8 would make a class of every set of keys.
+  const set = Object.create(null) as Record<string, true>;
+  for (const uid of uids) set[uid] = true;
+  return set;
 }
 
-export function chatAsSeenBy(viewerId: string, { newest, views, ...chat }: ChatRecord): Chat {
+export function chatAsSeenBy(
+  viewerId: string,
+  { newest, views, adminIds, ...chat }: ChatRecord,
+): Chat {
   const lastMessage = newest && toMessage(newest);
   return {
-    ...chat,
-    ...views[viewerId]!,
     memberIds: uidSet(chat.receipts.map(({ uid }) => uid)),
-    adminIds: uidSet(chat.adminIds),
+    adminIds: uidSet(adminIds),
     lastMessage,
     lastMessageText: lastMessage?.text ?? '',
     lastMessageAt: lastMessage?.serverAt ?? chat.createdAt,
     lastSenderId: lastMessage?.senderId ?? '',
+    ...views[viewerId]!,
+    ...chat,
   };
 }
 
