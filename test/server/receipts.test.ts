@@ -20,6 +20,31 @@ test('marks only rise, stop at the newest message, and reading implies delivery'
   ]);
 });
 
+test("in one batch, members' receipts reach the writer alone, and an outsider's is refused", async () => {
+  const { ana, ben, cleo, chatId } = await group();
+  const [dev] = await people('Dev');
+  const { serverAt } = await ana.send(chatId, 'hi');
+  // What follows a first receipt gathers into one batch.
+  await ben.emit('receipt', { chatId, deliveredUpTo: 1 });
+  const [outsider] = await Promise.all([
+    dev.emit('receipt', { chatId, readUpTo: serverAt }),
+    ben.emit('receipt', { chatId, deliveredUpTo: serverAt }),
+    cleo.emit('receipt', { chatId, readUpTo: serverAt }),
+  ]);
+  expect(outsider).toMatchObject({ code: 'not_found' });
+
+  await Promise.all([ana, ben, dev].map(caughtUp));
+  const heardOf = (client) =>
+    client
+      .heard('receipt:update')
+      .flatMap(({ receipts }) => receipts)
+      .filter(({ deliveredUpTo }) => deliveredUpTo === serverAt)
+      .map(({ uid, readUpTo }) => [uid, readUpTo]);
+  expect(Object.fromEntries(heardOf(ana))).toEqual({ [ben.uid]: 0, [cleo.uid]: serverAt });
+  expect(heardOf(ben)).toEqual([[ben.uid, 0]]);
+  expect(heardOf(dev)).toEqual([]);
+});
+
 test('reading on one device lowers the count on the other', async () => {
   const { ana, ben, chatId } = await pair();
   const tablet = await (await ben.otherDevice()).connect();

@@ -15,6 +15,8 @@ export const bubble = (page: Page, text: string) =>
 export const tickOf = (page: Page, text: string) =>
   bubble(page, text).getByRole('img', { name: /^(Pending|Sent|Delivered|Read)$/ });
 
+export const topOf = async (target: Locator) => (await target.boundingBox())?.y;
+
 export const longPress = (target: Locator) => target.click({ delay: 700 });
 
 export async function write(page: Page, text: string) {

@@ -7,7 +7,7 @@ import {
   useRef,
   type ReactElement,
 } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import type { Conversation } from '@/hooks/useConversation';
 import { useControls } from '../controls';
 import { HistoryEdge } from './HistoryEdge';
@@ -75,6 +75,7 @@ export function MessageList({ conversation, rows, place, jump }: Props): ReactEl
         aria-label="Messages"
         data={stretches}
         drawDistance={REACH}
+        renderScrollComponent={ScrollView}
         renderItem={renderStretch}
         keyExtractor={([first]) => (first ? keyOf(first) : 'end')}
         getItemType={cellOf}

@@ -4,9 +4,8 @@ import type { Row } from './rows';
 /** Rows that the list places as one item, since placing costs several times what drawing one does. */
 export type Stretch = Row[];
 
-const USUAL_ROWS = 15;
-/** A few rows left over join the stretch beside them. */
-const MOST_ROWS = 24;
+/** Half a page. The list takes one each tenth of a second at most, which must outrun a fling. */
+const STRETCH_ROWS = 25;
 /** What the header, the composer and the room for typing dots take of the window, at least. */
 const AROUND_LIST = 140;
 
@@ -16,7 +15,7 @@ interface Size {
 }
 
 /** Headings come just before their message, so those that a message gains later stay above a cut. */
-function positionOf({ kind, message: { serverAt = Infinity } }: Row): number {
+export function positionOf({ kind, message: { serverAt = Infinity } }: Row): number {
   return kind === 'bubble' || kind === 'system' ? serverAt : serverAt - 0.5;
 }
 
@@ -46,7 +45,8 @@ function cutAboveLastScreen(rows: Row[], window: Size): number {
 /** Where the stretch that ends at this cut starts, if any rows come before it. */
 export function cutBefore(rows: Row[], cut: number): number | undefined {
   const count = countBefore(rows, cut);
-  return count > 0 ? positionOf(rows[count > MOST_ROWS ? count - USUAL_ROWS : 0]!) : undefined;
+  const leavesFew = count < 1.5 * STRETCH_ROWS;
+  return count > 0 ? positionOf(rows[leavesFew ? 0 : count - STRETCH_ROWS]!) : undefined;
 }
 
 /** From the row to land on, or from higher up if what follows it would not fill the screen. */
@@ -63,5 +63,6 @@ export function cutIntoStretches(rows: Row[], cuts: number[]): Stretch[] {
     while (parts.length < cuts.length && positionOf(row) >= cuts[parts.length]!) parts.push([]);
     parts.at(-1)?.push(row);
   }
-  return parts.flatMap((part) => chunk(part, MOST_ROWS));
+  const newest = parts.pop() ?? [];
+  return [...parts.filter((part) => part.length > 0), ...chunk(newest, STRETCH_ROWS)];
 }

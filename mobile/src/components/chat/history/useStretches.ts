@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useMemo, useRef, useState, type RefObject } 
 import { Dimensions } from 'react-native';
 import type { Conversation } from '@/hooks/useConversation';
 import type { Row } from './rows';
-import { cutBefore, cutIntoStretches, openingCuts, type Stretch } from './stretches';
+import { cutBefore, cutIntoStretches, openingCuts, positionOf, type Stretch } from './stretches';
 import { useReadingPlace } from './useReadingPlace';
 
 /** How far above and below the screen the list keeps rows ready. */
@@ -31,9 +31,13 @@ export function useStretches(
   list: RefObject<FlashListRef<Stretch> | null>,
   rows: Row[],
   landing: Row | undefined,
-  { loading, loadOlder }: Conversation,
+  { hasOlder, loading, loadOlder }: Conversation,
 ): Stretches {
-  const [cuts, setCuts] = useState(() => openingCuts(rows, landing, Dimensions.get('window')));
+  const cutAfresh = (): number[] => openingCuts(rows, landing, Dimensions.get('window'));
+  const [cuts, setCuts] = useState(cutAfresh);
+  // After a long absence the newest page replaces what was loaded.
+  if (hasOlder && positionOf(rows[0]!) > cuts[0]!) setCuts(cutAfresh());
+
   const nextCut = cutBefore(rows, cuts[0]!);
   const notePlace = useReadingPlace(list, cuts);
   const [isShown, setShown] = useState(false);

@@ -1,0 +1,53 @@
+import { expect, type Page } from '@playwright/test';
+import { range } from 'es-toolkit';
+import type { Client } from '../../support/client';
+import { bubble, messageList, topOf } from '../support/conversation';
+import { test } from './scene';
+
+async function sendUnevenNotes(sender: Client, chatId: string, count: number) {
+  for (const number of range(count)) {
+    await sender.send(chatId, `note ${number}${'\nmore'.repeat(number % 23 ? number % 2 : 25)}`);
+  }
+}
+
+async function expectExactStepsUpTo(page: Page, text: string) {
+  const roomAbove = () => messageList(page).evaluate((list) => list.scrollTop);
+  const labelNearTop = () =>
+    page.getByRole('article').evaluateAll((bubbles) => {
+      const topOf = (bubble) => bubble.getBoundingClientRect().top;
+      const lowestFirst = bubbles.sort((a, b) => topOf(b) - topOf(a));
+      return lowestFirst.find((bubble) => topOf(bubble) < 200).ariaLabel;
+    });
+
+  while (await bubble(page, text).isHidden()) {
+    await expect.poll(roomAbove).toBeGreaterThanOrEqual(500);
+    const reading = page.getByRole('article', { name: await labelNearTop() });
+    const top = await topOf(reading);
+    await page.mouse.wheel(0, -500);
+    await expect.poll(() => topOf(reading)).toBe(top + 500);
+  }
+}
+
+test('each turn of the wheel moves uneven messages by just that much, page after page', async ({
+  scene: { ana, chatId, openChat },
+}) => {
+  await sendUnevenNotes(ana, chatId, 120);
+  const page = await openChat(ana);
+  await bubble(page, 'note 118').hover();
+  await expectExactStepsUpTo(page, 'note 2');
+});
+
+test('the place is kept as well in an open chat that was loaded afresh after a long absence', async ({
+  scene: { ana, chatId, openChat },
+}) => {
+  await ana.send(chatId, 'hi');
+  const page = await openChat(ana);
+  await expect(bubble(page, 'hi')).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(page.getByText(/You.re offline/).last()).toBeVisible();
+  await sendUnevenNotes(ana, chatId, 220);
+  await page.context().setOffline(false);
+
+  await bubble(page, 'note 218').hover();
+  await expectExactStepsUpTo(page, 'note 130');
+});
