@@ -2,6 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
+// `invisible` has a browser work out every style on that screen again, so only old ones get it.
+const HIDDEN =
+  'web:[content-visibility:hidden] web:supports-[not(content-visibility:hidden)]:invisible';
+
 export function screenLayout({ children }: PropsWithChildren): ReactElement {
   return <HiddenWhileCovered>{children}</HiddenWhileCovered>;
 }
@@ -10,11 +14,7 @@ export function screenLayout({ children }: PropsWithChildren): ReactElement {
 function HiddenWhileCovered({ children }: PropsWithChildren): ReactElement {
   const covered = !useIsFocused();
   return (
-    <View
-      aria-hidden={covered}
-      collapsable={false}
-      className={`flex-1 ${covered ? 'web:[content-visibility:hidden]' : ''}`}
-    >
+    <View aria-hidden={covered} collapsable={false} className={`flex-1 ${covered ? HIDDEN : ''}`}>
       {children}
     </View>
   );

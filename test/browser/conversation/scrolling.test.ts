@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import { range } from 'es-toolkit';
 import type { Client } from '../../support/client';
 import { bubble, messageList, topOf } from '../support/conversation';
-import { test } from './scene';
+import { sendNotes, test } from './scene';
 
 async function sendUnevenNotes(senders: Client[], chatId: string, count: number) {
   for (const number of range(count)) {
@@ -58,4 +58,37 @@ test('the place is kept as well in an open group that was loaded afresh after a 
 
   await bubble(page, 'note 218').hover();
   await expectExactStepsUpTo(page, 'note 80');
+});
+
+test('a message that grows above the screen does not move what is being read', async ({
+  scene: { ana, chatId, openChat },
+}) => {
+  const notes = await sendNotes(ana, chatId, 1, 45);
+  const page = await openChat(ana);
+  await expect(bubble(page, 'note 10')).toBeVisible();
+  await bubble(page, 'note 40').hover();
+  const top = (await topOf(bubble(page, 'note 30'))) + 300;
+  await page.mouse.wheel(0, -300);
+  await expect.poll(() => topOf(bubble(page, 'note 30'))).toBe(top);
+
+  await ana.call(`PATCH /chats/${chatId}/messages/${notes[14].id}`, { text: 'a\ntall\nedit' });
+  await expect(bubble(page, 'a tall edit')).toBeVisible();
+  expect(await topOf(bubble(page, 'note 30'))).toBe(top);
+});
+
+test('older rows come while the scrolling goes on, and not only once it stops', async ({
+  scene: { ana, chatId, openChat },
+}) => {
+  await sendNotes(ana, chatId, 1, 120);
+  const page = await openChat(ana);
+  await expect(bubble(page, 'note 100')).toBeVisible();
+
+  await messageList(page).evaluate((list) => {
+    const step = () => {
+      list.scrollTop += list.scrollTop > 200 ? -100 : 50;
+      requestAnimationFrame(step);
+    };
+    step();
+  });
+  await expect(bubble(page, 'note 1')).toBeVisible();
 });

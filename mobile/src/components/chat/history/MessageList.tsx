@@ -7,13 +7,15 @@ import {
   useRef,
   type ReactElement,
 } from 'react';
-import { Platform, ScrollView, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import type { Conversation } from '@/hooks/useConversation';
 import { useControls } from '../controls';
 import { HistoryEdge } from './HistoryEdge';
 import { HistoryRow } from './HistoryRow';
 import { JumpToLatest } from './JumpToLatest';
+import { ReadingPlace } from './ReadingPlace';
 import { keyOf, type Row } from './rows';
+import { Scroller } from './Scroller';
 import type { Stretch } from './stretches';
 import { TypingDots } from './TypingDots';
 import { useFollowing } from './useFollowing';
@@ -44,10 +46,10 @@ export function MessageList({ conversation, rows, place, jump }: Props): ReactEl
     conversation,
   );
   const startIndex = useStartIndex(stretches, landing ?? rows.at(-1)!);
-  const { scrolledUp, follow, onScroll } = useFollowing(list, !landing, hasNewer);
+  const { following, scrolledUp, follow, onScroll } = useFollowing(list, !landing, hasNewer);
 
   // A size change is reported a frame late, and a new message should not wait for that.
-  useLayoutEffect(() => queueMicrotask(follow), [follow, rows.length]);
+  useLayoutEffect(() => queueMicrotask(follow), [follow, stretches]);
 
   useImperativeHandle(useControls().history, () => ({
     jumpTo: jump,
@@ -56,6 +58,7 @@ export function MessageList({ conversation, rows, place, jump }: Props): ReactEl
     },
   }));
 
+  // Rows are keyed by their place, so that a recycled cell uses them again.
   const renderStretch = useCallback(
     ({ item }: { item: Stretch }) => (
       <View className="web:[touch-action:pan-y]">
@@ -75,7 +78,8 @@ export function MessageList({ conversation, rows, place, jump }: Props): ReactEl
         aria-label="Messages"
         data={stretches}
         drawDistance={REACH}
-        renderScrollComponent={ScrollView}
+        renderScrollComponent={Scroller}
+        overrideProps={{ onEveryScroll: onScroll }}
         renderItem={renderStretch}
         keyExtractor={([first]) => (first ? keyOf(first) : 'end')}
         getItemType={cellOf}
@@ -85,10 +89,7 @@ export function MessageList({ conversation, rows, place, jump }: Props): ReactEl
         onLoad={onLoad}
         onLayout={follow}
         onContentSizeChange={follow}
-        onScroll={(event) => {
-          onScroll(event);
-          growNearTop();
-        }}
+        onScroll={growNearTop}
         // An end is reported only once, so not while a load would make it go unheard.
         onEndReached={loading ? undefined : loadNewer}
         onEndReachedThreshold={LOAD_AHEAD}
@@ -99,6 +100,9 @@ export function MessageList({ conversation, rows, place, jump }: Props): ReactEl
           hasNewer ? <HistoryEdge more conversation={conversation} /> : TypingDots
         }
       />
+      {Platform.OS === 'web' && (
+        <ReadingPlace list={list} stretches={stretches} following={following} />
+      )}
       {scrolledUp && <JumpToLatest />}
     </View>
   );

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { expect, it } from 'vitest';
 import { buildRows, keyOf } from './rows';
-import { cutBefore, cutIntoStretches, openingCuts } from './stretches';
+import { cutBefore, cutIntoStretches, openingCuts, wereReplaced } from './stretches';
 
 const SCREEN = { width: 390, height: 844 };
 const HOUR = 3_600_000;
@@ -43,5 +43,24 @@ it.each([0, 30])('shows a long outbox after %i messages, before and after it is 
   for (const rows of [rowsOf(waiting), rowsOf(sent)]) {
     expect(keys(rows, cuts).flat().slice(-100)).toEqual(rows.slice(-100).map(keyOf));
     expect(Math.max(...keys(rows, cuts).map(({ length }) => length))).toBe(25);
+  }
+});
+
+it('cuts afresh, and only once, when the rows are from another part of the chat', () => {
+  const page = (from) =>
+    rowsOf(
+      range(from, from + 50).map((number) => note(number)),
+      true,
+    );
+  const [cut] = cutsAtEnd(page(300));
+  expect([0, 300, 600].map((from) => wereReplaced(page(from), cut, true))).toEqual([
+    true,
+    false,
+    true,
+  ]);
+
+  const onlyWaiting = rowsOf([{ id: 'new', text: 'note', clientAt: 1 }], true);
+  for (const rows of [page(0), page(600), onlyWaiting]) {
+    expect(wereReplaced(rows, cutsAtEnd(rows)[0], true)).toBe(false);
   }
 });

@@ -15,7 +15,7 @@ interface Size {
 }
 
 /** Headings come just before their message, so those that a message gains later stay above a cut. */
-export function positionOf({ kind, message: { serverAt = Infinity } }: Row): number {
+function positionOf({ kind, message: { serverAt = Infinity } }: Row): number {
   return kind === 'bubble' || kind === 'system' ? serverAt : serverAt - 0.5;
 }
 
@@ -54,6 +54,12 @@ export function openingCuts(rows: Row[], landing: Row | undefined, window: Size)
   const lastScreen = cutAboveLastScreen(rows, window);
   const cut = landing ? positionOf(landing) : lastScreen;
   return lastScreen < cut ? [lastScreen, cut] : [cut];
+}
+
+/** Whether a jump, or a reset after a long absence, has put other rows in place of those cut. */
+export function wereReplaced(rows: Row[], firstCut: number, hasOlder: boolean): boolean {
+  const [from, to] = [positionOf(rows[0]!), positionOf(rows.at(-1)!)];
+  return to < firstCut || (hasOlder && from > firstCut && from < Infinity);
 }
 
 /** Leaves out the rows before the first cut. */

@@ -7,6 +7,7 @@ import type { Stretch } from './stretches';
 const SLACK = 8;
 
 interface Following {
+  following: RefObject<boolean>;
   scrolledUp: boolean;
   /** To call when the list or its content changes size. */
   follow: () => void;
@@ -23,17 +24,19 @@ export function useFollowing(
   hasNewer: boolean,
 ): Following {
   const following = useRef(startsAtEnd && !hasNewer);
-  const previous = useRef({ offset: 0, end: 0 });
+  const previous = useRef({ offset: 0, below: 0, height: 0 });
   const [scrolledUp, setScrolledUp] = useState(false);
 
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const offset = nativeEvent.contentOffset.y;
-    const end = nativeEvent.contentSize.height - nativeEvent.layoutMeasurement.height;
-    // When sizes change the list moves by itself.
-    const byHand = end === previous.current.end && offset < previous.current.offset;
-    previous.current = { offset, end };
+    const { height } = nativeEvent.layoutMeasurement;
+    const below = nativeEvent.contentSize.height - height - offset;
+    // The list also moves by itself, but then it gets no further from its end unless it is resized.
+    const before = previous.current;
+    const byHand = offset !== before.offset && below > before.below && height === before.height;
+    previous.current = { offset, below, height };
 
-    if (end - offset <= SLACK) following.current = !hasNewer;
+    if (below <= SLACK) following.current = !hasNewer;
     else if (byHand) following.current = false;
     setScrolledUp(!following.current);
   }
@@ -42,5 +45,5 @@ export function useFollowing(
     if (following.current) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   }, [list]);
 
-  return { scrolledUp: scrolledUp || hasNewer, follow, onScroll };
+  return { following, scrolledUp: scrolledUp || hasNewer, follow, onScroll };
 }

@@ -3,12 +3,14 @@ import { useEffect, useEffectEvent, useMemo, useRef, useState, type RefObject } 
 import { Dimensions } from 'react-native';
 import type { Conversation } from '@/hooks/useConversation';
 import type { Row } from './rows';
-import { cutBefore, cutIntoStretches, openingCuts, positionOf, type Stretch } from './stretches';
-import { useReadingPlace } from './useReadingPlace';
+import { cutBefore, cutIntoStretches, openingCuts, wereReplaced, type Stretch } from './stretches';
 
-/** How far above and below the screen the list keeps rows ready. */
+/** How far above the screen rows are ready. The list must draw as far, to measure each that comes. */
 export const REACH = 1200;
-/** For 100 ms after it starts, or gains an item at the top, FlashList cannot keep the place. */
+/**
+ * For 100 ms after it starts, FlashList cannot keep the place. Nor can it after gaining an item at the
+ * top, but then it reports no scrolling either.
+ */
 const SETTLE_MS = 120;
 const CELLS = 4;
 /** An item added at the top pushes the last one out of its cell, so the last one is empty. */
@@ -35,13 +37,11 @@ export function useStretches(
 ): Stretches {
   const cutAfresh = (): number[] => openingCuts(rows, landing, Dimensions.get('window'));
   const [cuts, setCuts] = useState(cutAfresh);
-  // After a long absence the newest page replaces what was loaded.
-  if (hasOlder && positionOf(rows[0]!) > cuts[0]!) setCuts(cutAfresh());
+  if (wereReplaced(rows, cuts[0]!, hasOlder)) setCuts(cutAfresh());
 
   const nextCut = cutBefore(rows, cuts[0]!);
-  const notePlace = useReadingPlace(list, cuts);
   const [isShown, setShown] = useState(false);
-  const hasSettled = useRef(false);
+  const hasStarted = useRef(false);
   const askedBefore = useRef<Row>(undefined);
 
   /** A page that fails would otherwise be asked for again on every scroll. */
@@ -52,19 +52,20 @@ export function useStretches(
   }
 
   function growNearTop(): void {
-    notePlace();
-    if (!hasSettled.current || !list.current || roomAbove(list.current) > REACH) return;
+    if (!hasStarted.current || !list.current || roomAbove(list.current) > REACH) return;
     if (nextCut !== undefined) setCuts([nextCut, ...cuts]);
     if (cutBefore(rows, nextCut ?? cuts[0]!) === undefined) loadOlderOnce();
   }
 
-  const settle = useEffectEvent(() => {
-    hasSettled.current = true;
-    growNearTop();
-  });
   useEffect(() => {
     if (!isShown) return;
-    const timer = setTimeout(settle, SETTLE_MS);
+    const timer = setTimeout(() => (hasStarted.current = true), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [isShown]);
+
+  const growAtRest = useEffectEvent(growNearTop);
+  useEffect(() => {
+    const timer = setTimeout(growAtRest, SETTLE_MS);
     return () => clearTimeout(timer);
   }, [isShown, nextCut, loading, rows.length]);
 
