@@ -1,5 +1,6 @@
 import { access, constants, mkdir } from 'node:fs/promises';
 import type { Logger } from 'pino';
+import { createSessionLoader, type SessionLoader } from './actions/auth/sessionLoader';
 import { openDatabase, type Database } from './db/database';
 import { migrate } from './db/migrate';
 import { createLog } from './log';
@@ -12,6 +13,7 @@ export interface Context {
   db: Database;
   log: Logger;
   tokens: TokenMint;
+  sessions: SessionLoader;
   mediaDir: string;
 }
 
@@ -19,10 +21,12 @@ export async function openContext(settings: Settings): Promise<Context> {
   await prepareMediaDir(settings.MEDIA_DIR);
   await migrate(settings.DATABASE_URL);
   const log = createLog(settings.LOG_LEVEL);
+  const db = openDatabase(settings.DATABASE_URL, log);
   return {
-    db: openDatabase(settings.DATABASE_URL, log),
+    db,
     log,
     tokens: createTokenMint(settings.TOKEN_SECRET),
+    sessions: createSessionLoader(db),
     mediaDir: settings.MEDIA_DIR,
   };
 }

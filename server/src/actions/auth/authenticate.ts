@@ -1,5 +1,4 @@
 import { Refusal } from '@linnet/protocol';
-import sql from 'sql-template-tag';
 import type { Context } from '../../context';
 import { signInAgain, type Session } from '../../tokens';
 
@@ -8,12 +7,11 @@ export type Standing = 'newcomer' | 'member';
 
 /** Asks the database every time, so that signing out ends a token at once. */
 export async function authenticate(
-  { db }: Context,
+  { sessions }: Context,
   { sessionId }: Session,
   required: Standing,
 ): Promise<void> {
-  const [session] = await db.query<{ username: string | null }>(sql`
-    select username from sessions left join username_index using (uid) where id = ${sessionId}`);
+  const session = await sessions.load(sessionId);
   if (!session) throw signInAgain();
   if (required === 'member' && session.username === null) {
     throw new Refusal('forbidden', 'Choose a username first');
