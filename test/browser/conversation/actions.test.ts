@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { bubble, button, choose, composer, write } from '../support/conversation';
+import { fingerOn } from '../support/finger';
 import { test } from './scene';
 
 async function swipeRight(page: Page, text: string, distance: number) {
@@ -37,9 +38,7 @@ test('a finger slides only the message under it, and a long-press beside the mes
   await ben.send(chatId, 'Lunch?');
   await ben.send(chatId, 'Or dinner?');
   const page = await open(ana, `/c/${chatId}`, { hasTouch: true, isMobile: true });
-  const screen = await page.context().newCDPSession(page);
-  const touch = (type, ...touchPoints) =>
-    screen.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const touch = await fingerOn(page);
   const leftOf = async (text) => (await bubble(page, text).boundingBox()).x;
 
   await bubble(page, 'Lunch?').tap({ trial: true });

@@ -8,6 +8,7 @@ import {
   tickOf,
   write,
 } from '../support/conversation';
+import { fingerOn } from '../support/finger';
 import { test } from './scene';
 
 test("Enter sends, but not with Shift, nor to confirm an input method's candidate", async ({
@@ -120,9 +121,7 @@ test('a finger on Send sends once and leaves the focus in the field, unless it s
   open,
 }) => {
   const page = await open(ana, `/c/${chatId}`, { hasTouch: true, isMobile: true });
-  const screen = await page.context().newCDPSession(page);
-  const touch = (type, ...touchPoints) =>
-    screen.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const touch = await fingerOn(page);
   await composer(page).fill('On second');
   await composer(page).evaluate((field) => (field.onblur = () => (field.dataset.left = 'yes')));
 

@@ -7,7 +7,9 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { useChatList } from '@/hooks/useChatList';
 import { useOffline } from '@/hooks/useOffline';
 import { ChatRow } from './ChatRow';
-import { DRAW_AHEAD } from './drawAhead';
+
+/** As on phones. In a browser FlashList would draw twice as far, each time the list appears. */
+const DRAW_AHEAD = 250;
 
 const renderChat: ListRenderItem<string> = ({ item }) => <ChatRow chatId={item} />;
 
